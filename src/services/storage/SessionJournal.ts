@@ -8,13 +8,13 @@
  * Step 3 is idempotent. It is also the rollback after a failure and the recovery at launch.
  */
 import { getMode } from '@/sstv/modes';
-import { createWavHeader, WAV_BYTES_PER_SAMPLE, WAV_HEADER_BYTE_COUNT } from '@/sstv/wav';
 
 import { Emitter } from '../Emitter';
 import { getPicturePaths, getSessionDirectory, SHARE_DIRECTORY } from './paths';
 import type { SessionEvent } from './session';
 import type { NewSessionRow, SessionRow, SessionTable } from './SessionTable';
 import type { StorageDevices } from './StorageDevices';
+import { repairWavHeader } from './wavFile';
 
 /** History draws thumbnails 100 points wide, on screens of up to 3.2 pixels per point. */
 const THUMBNAIL_WIDTH = 320;
@@ -119,7 +119,7 @@ export class SessionJournal {
 
   private async closeSession(row: SessionRow): Promise<void> {
     const { fileStore } = this.devices;
-    const audioPath = row.audioPath && this.repairWav(row.audioPath, row.sampleRate);
+    const audioPath = row.audioPath && repairWavHeader(fileStore, row.audioPath, row.sampleRate) ? row.audioPath : null;
     const referencedPaths = [row.imagePath, row.thumbPath, row.sourcePath, audioPath];
     for (const path of fileStore.listDirectory(getSessionDirectory(row.id))) {
       if (!referencedPaths.includes(path)) fileStore.deleteFile(path);
@@ -131,14 +131,6 @@ export class SessionJournal {
       pendingOperation: null,
     });
     this.events.emit({ type: 'changed', sessionIds: [row.id] });
-  }
-
-  /** Makes the header match the file's length. Returns `path`, or null when the file is absent or has no samples. */
-  private repairWav(path: string, sampleRate: number): string | null {
-    const sampleCount = Math.floor((this.sumByteCounts([path]) - WAV_HEADER_BYTE_COUNT) / WAV_BYTES_PER_SAMPLE);
-    if (sampleCount <= 0) return null;
-    this.devices.fileStore.writeAt(path, 0, createWavHeader(sampleRate, sampleCount));
-    return path;
   }
 
   /** Sizes are stored in the row, so that "Storage used" needs no walk over the files. */

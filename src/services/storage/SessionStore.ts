@@ -15,12 +15,14 @@ import { SessionJournal } from './SessionJournal';
 import { SessionTable } from './SessionTable';
 import type { StorageDevices } from './StorageDevices';
 import { WavDraft } from './WavDraft';
+import { countWavSamples } from './wavFile';
 import { writeTransmission, type NewTransmission } from './writeTransmission';
 
 /** The app's one way to read and write sessions. A write to a deleted session does nothing. */
 export class SessionStore {
   private readonly table: SessionTable;
   private readonly journal: SessionJournal;
+  private readonly unsavedNotes = new Map<string, string>();
 
   constructor(
     database: SqlDatabase,
@@ -54,6 +56,11 @@ export class SessionStore {
     return this.devices.fileStore.getByteCount(path) !== null;
   }
 
+  /** Returns 0 when the file is absent. */
+  measureWavDurationMs(path: string, sampleRate: number): number {
+    return (1000 * countWavSamples(this.devices.fileStore, path)) / sampleRate;
+  }
+
   readFile(path: string): Promise<Uint8Array> {
     return this.devices.fileStore.readFile(path);
   }
@@ -77,14 +84,25 @@ export class SessionStore {
   }
 
   updateStatus(id: string, status: TransmissionStatus): Promise<void> {
-    return this.updateSession(id, { status });
+    return this.journal.enqueueTask(async () => {
+      await this.table.updateRow(id, { status });
+      this.journal.events.emit({ type: 'changed', sessionIds: [id] });
+    });
   }
 
+  /** Emits no event, because it runs on every keystroke and only the editing screen shows the note. */
   async updateNote(id: string, note: string): Promise<void> {
     if (note.length > MAX_NOTE_LENGTH) {
       throw new RangeError(`note has ${note.length} characters; the limit is ${MAX_NOTE_LENGTH}`);
     }
-    await this.updateSession(id, { note });
+    this.unsavedNotes.set(id, note);
+    await this.journal.enqueueTask(() => this.table.updateRow(id, { note }));
+    if (this.unsavedNotes.get(id) === note) this.unsavedNotes.delete(id);
+  }
+
+  /** Returns the latest note whose write is pending or has failed. */
+  getUnsavedNote(id: string): string | undefined {
+    return this.unsavedNotes.get(id);
   }
 
   deleteSession(id: string): Promise<void> {
@@ -99,12 +117,5 @@ export class SessionStore {
   /** Completes the writes and deletions that the previous run left unfinished. Call it before the first write. */
   recoverSessions(): Promise<void> {
     return this.journal.recoverSessions();
-  }
-
-  private updateSession(id: string, changes: Partial<Session>): Promise<void> {
-    return this.journal.enqueueTask(async () => {
-      await this.table.updateRow(id, changes);
-      this.journal.events.emit({ type: 'changed', sessionIds: [id] });
-    });
   }
 }

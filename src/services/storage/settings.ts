@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   noticeAccepted: z.boolean().catch(false),
   /** The last callsign, with its corner and colour. */
   lastOverlay: overlaySchema.catch(DEFAULT_OVERLAY),
+  /** The level of transmitted audio, which an operator sets once for the radio. */
+  playbackVolume: z.number().positive().max(1).catch(0.8),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

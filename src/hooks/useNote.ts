@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useSessionStore } from '@/context/StorageContext';
+import type { Session } from '@/services/storage/session';
+
+/** Every edit is written at once, so that neither leaving the screen nor a kill can lose it. */
+export function useNote(session: Session) {
+  const store = useSessionStore();
+  const [note, setNote] = useState(() => store.getUnsavedNote(session.id) ?? session.note);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  function saveNote(text: string) {
+    store.updateNote(session.id, text).then(
+      () => setHasSaveFailed(false),
+      () => setHasSaveFailed(true),
+    );
+  }
+
+  function editNote(text: string) {
+    setNote(text);
+    saveNote(text);
+  }
+
+  const retryFailedSave = useEffectEvent(() => {
+    const unsavedNote = store.getUnsavedNote(session.id);
+    if (unsavedNote !== undefined) saveNote(unsavedNote);
+  });
+  useEffect(() => retryFailedSave(), []);
+
+  return { note, editNote, hasSaveFailed };
+}
