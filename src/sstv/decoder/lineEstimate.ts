@@ -1,0 +1,11 @@
+/** What the line tracker tells the picture renderer about one sync period. */
+export interface LineEstimate {
+  /** Fractional baseband index at which the line's first segment starts. */
+  startIndex: number;
+  /** Actual duration of the line's segments divided by their nominal duration. */
+  clockRatio: number;
+  /** Received frequency minus nominal frequency. */
+  offsetHz: number;
+  /** False when the sync pulses on both sides of the line are missing. A line with signal may still be partly noise. */
+  hasSignal: boolean;
+}
