@@ -1,0 +1,77 @@
+/** Produces what a radio's speaker would play: the app's own encoder, heard through an imperfect channel. */
+import { createHeaderTones, generateTransmissionTones, type ToneRun } from '@/sstv/encoder/toneSequence';
+import { ToneSynthesizer } from '@/sstv/encoder/ToneSynthesizer';
+import { getMode, type ModeId } from '@/sstv/modes';
+import { encodeVisBits, VIS_DATA_BIT_COUNT } from '@/sstv/tones';
+
+import { CHUNK_DURATION_S } from '../../test/fakes/FakePcmSource';
+import type { SamplePhotoName } from './samplePhotos';
+
+const DEFAULT_AMPLITUDE = 0.1;
+const NOISE_BANDWIDTH_HZ = 2500;
+const RADIO_CUTOFF_HZ = 3000;
+
+export interface SampleTransmission {
+  modeId: ModeId;
+  photoName: SamplePhotoName;
+  /** Noise before the header. */
+  delayS: number;
+  /** Approximate, in 2500 Hz. */
+  snrDb: number;
+  amplitude?: number;
+  offsetHz?: number;
+  clockErrorPpm?: number;
+  hasParityError?: boolean;
+  /** A time without signal, in seconds after the start of the header. */
+  fade?: { startS: number; endS: number };
+}
+
+/** Yields chunks of `CHUNK_DURATION_S`. `pixels` is RGBA at the size of the transmission's mode. */
+export function* generateChunks(
+  transmission: SampleTransmission,
+  pixels: Uint8Array,
+  sampleRate: number,
+): Generator<Float32Array> {
+  const { delayS, snrDb, fade, amplitude = DEFAULT_AMPLITUDE, clockErrorPpm = 0 } = transmission;
+  const transmitterSampleRate = sampleRate * (1 + clockErrorPpm / 1e6);
+  const synthesizer = new ToneSynthesizer(generateTones(transmission, pixels), transmitterSampleRate, amplitude);
+  const addNoise = createNoiseAdder(amplitude ** 2 / 2 / 10 ** (snrDb / 10), sampleRate);
+
+  for (let timeS = -delayS, hasEnded = false; !hasEnded; timeS += CHUNK_DURATION_S) {
+    const chunk = new Float32Array(Math.round(sampleRate * CHUNK_DURATION_S));
+    if (timeS >= 0) hasEnded = synthesizer.read(chunk) < chunk.length;
+    if (fade && timeS >= fade.startS && timeS < fade.endS) chunk.fill(0);
+    addNoise(chunk);
+    yield chunk;
+  }
+}
+
+function* generateTones(
+  { modeId, offsetHz = 0, hasParityError }: SampleTransmission,
+  pixels: Uint8Array,
+): Generator<ToneRun> {
+  const mode = getMode(modeId);
+  const visBits = encodeVisBits(mode.visCode);
+  if (hasParityError) visBits[VIS_DATA_BIT_COUNT] ^= 1;
+  const headerTones = createHeaderTones(visBits);
+
+  for (const standardRun of generateTransmissionTones(mode, pixels)) {
+    const { frequenciesHz, durationMs } = headerTones.shift() ?? standardRun;
+    yield { frequenciesHz: Array.from(frequenciesHz, (frequencyHz) => frequencyHz + offsetHz), durationMs };
+  }
+}
+
+/** Returns a function that adds low-pass filtered noise, with about `power` in 2500 Hz, to consecutive chunks. */
+function createNoiseAdder(power: number, sampleRate: number): (chunk: Float32Array) => void {
+  const { random } = Math;
+  // Uniform noise of this range has a variance of range² / 12, spread evenly up to half the sample rate.
+  const range = Math.sqrt((12 * power * sampleRate) / 2 / NOISE_BANDWIDTH_HZ);
+  const smoothing = 1 - Math.exp((-2 * Math.PI * RADIO_CUTOFF_HZ) / sampleRate);
+  let noise = 0;
+  return (chunk) => {
+    for (let index = 0, count = chunk.length; index < count; index++) {
+      noise += smoothing * ((random() - 0.5) * range - noise);
+      chunk[index] += noise;
+    }
+  };
+}

@@ -1,0 +1,148 @@
+import type { DecoderEvent, Picture, PictureOutcome } from '@/sstv/decoder/types';
+
+import { Emitter } from '../Emitter';
+import type { StateStore } from '../StateStore';
+import { AutoSaver } from './AutoSaver';
+import type { ReceiverDependencies } from './ReceiverDependencies';
+import type { ReceiverNotice, ReceiverState, ResultSelection } from './receiverState';
+import { END_DELAY_MS, ResultSheetModel, SIGNAL_LOST_DELAY_MS } from './ResultSheetModel';
+import { SessionRecorder, type RecordingStart } from './SessionRecorder';
+
+/** About 25 MB in the largest mode, which bounds memory when a full phone is left listening. */
+const MAX_UNSAVED_PICTURE_COUNT = 20;
+
+/** Follows each picture from the decoder to the canvas, its session, the result sheet and Photos. */
+export class PictureCoordinator {
+  /** Fires when the canvas needs redrawing. */
+  readonly pixelChanges = new Emitter();
+  displayedPicture: Picture | null = null;
+  /** The recorder of the arriving picture. */
+  openRecorder: SessionRecorder | null = null;
+
+  private readonly sheet = new ResultSheetModel(() => this.publishState());
+  private readonly autoSaver: AutoSaver;
+  /** Recorders whose last write failed, oldest first. */
+  private unsavedRecorders: SessionRecorder[] = [];
+
+  constructor(
+    private readonly dependencies: ReceiverDependencies,
+    private readonly store: StateStore<ReceiverState>,
+    private readonly onNotice: (notice: ReceiverNotice) => void,
+  ) {
+    this.autoSaver = new AutoSaver(dependencies, onNotice);
+    dependencies.sessionStore.subscribe(({ type, sessionIds }) => {
+      if (type === 'deleted') this.handleDeletion(sessionIds);
+    });
+  }
+
+  get isOpenPictureDiscarded(): boolean {
+    return this.sheet.isMarkedForDiscard(this.openRecorder);
+  }
+
+  handleEvents(events: DecoderEvent[], getRecordingStart: (picture: Picture) => RecordingStart): void {
+    if (events.length === 0) return;
+    for (const event of events) {
+      if (event.type === 'pictureStarted') this.startPicture(event.picture, getRecordingStart(event.picture));
+      else if (this.openRecorder) this.updatePicture(this.openRecorder, event);
+      else if (event.type === 'unknownVis') this.sheet.close();
+    }
+    this.publishState({ hasNewPixels: true });
+  }
+
+  selectResult(selection: ResultSelection): void {
+    this.sheet.setSelection(selection);
+    if (this.sheet.recorder) this.autoSaveIfKept(this.sheet.recorder);
+    this.publishState();
+  }
+
+  closeResult(): void {
+    this.sheet.close();
+    this.publishState();
+  }
+
+  /** If a write fails again, the result sheet opens for that picture, so that the user can also discard it. */
+  async retrySaves(): Promise<void> {
+    for (const recorder of this.unsavedRecorders) await recorder.savePicture();
+    const unsavedRecorder = this.unsavedRecorders.at(-1);
+    if (!unsavedRecorder) return;
+    if (this.openRecorder || this.sheet.recorder) this.onNotice('saveFailed');
+    else this.sheet.scheduleOpen(unsavedRecorder, 0);
+  }
+
+  private startPicture(picture: Picture, recordingStart: RecordingStart): void {
+    this.sheet.close();
+    this.openRecorder = new SessionRecorder(picture, recordingStart, this.dependencies.sessionStore, {
+      onWriteSettled: (recorder) => this.handleSettledWrite(recorder),
+      onNotice: this.onNotice,
+    });
+  }
+
+  private updatePicture(recorder: SessionRecorder, event: DecoderEvent): void {
+    switch (event.type) {
+      case 'pixelsChanged':
+        recorder.saveCheckpointIfDue();
+        break;
+      case 'signalLost':
+        recorder.markSignalLost();
+        if (recorder.hasEnoughRows && !recorder.isDeleted) this.sheet.scheduleOpen(recorder, SIGNAL_LOST_DELAY_MS);
+        break;
+      case 'signalResumed':
+        recorder.markSignalResumed();
+        this.sheet.close();
+        break;
+      case 'pictureEnded':
+        this.endPicture(recorder, event.outcome);
+        break;
+    }
+  }
+
+  private endPicture(recorder: SessionRecorder, outcome: PictureOutcome): void {
+    const isSheetDismissed = recorder.status === 'partial' && this.sheet.recorder !== recorder;
+    this.openRecorder = null;
+    if (outcome === 'dropped' || recorder.isDeleted) {
+      this.sheet.close();
+      recorder.discardSession();
+      return;
+    }
+    recorder.finishPicture(outcome);
+    if (!isSheetDismissed) this.sheet.scheduleOpen(recorder, END_DELAY_MS);
+    if (outcome === 'complete') this.onNotice('pictureComplete');
+  }
+
+  private handleDeletion(sessionIds: string[]): void {
+    for (const recorder of [this.openRecorder, this.sheet.recorder, ...this.unsavedRecorders]) {
+      if (recorder && sessionIds.includes(recorder.sessionId)) recorder.isDeleted = true;
+    }
+    if (this.sheet.recorder?.isDeleted) this.sheet.close();
+    this.publishState();
+  }
+
+  private handleSettledWrite(recorder: SessionRecorder): void {
+    const otherRecorders = this.unsavedRecorders.filter((unsavedRecorder) => unsavedRecorder !== recorder);
+    this.unsavedRecorders = recorder.hasSaveFailed
+      ? [...otherRecorders, recorder].slice(-MAX_UNSAVED_PICTURE_COUNT)
+      : otherRecorders;
+    this.autoSaveIfKept(recorder);
+    this.publishState();
+  }
+
+  private autoSaveIfKept(recorder: SessionRecorder): void {
+    if (!this.sheet.isMarkedForDiscard(recorder)) void this.autoSaver.saveIfDue(recorder);
+  }
+
+  private publishState({ hasNewPixels = false } = {}): void {
+    this.unsavedRecorders = this.unsavedRecorders.filter((recorder) => !recorder.isDeleted);
+    const picture = (this.openRecorder ?? this.sheet.recorder ?? this.unsavedRecorders.at(-1))?.picture ?? null;
+    const needsRedraw = hasNewPixels || picture !== this.displayedPicture;
+    this.displayedPicture = picture;
+    this.store.updateState({
+      mode: picture?.mode ?? null,
+      visCode: picture?.visCode ?? null,
+      rowCount: picture?.rowCount ?? 0,
+      isSessionDeleted: this.openRecorder?.isDeleted ?? false,
+      hasUnsavedPicture: this.unsavedRecorders.length > 0,
+      result: this.sheet.getResult(),
+    });
+    if (needsRedraw) this.pixelChanges.emit();
+  }
+}

@@ -1,0 +1,135 @@
+import type { Picture } from '@/sstv/decoder/types';
+import type { ModeId } from '@/sstv/modes';
+
+import type { PcmCapture, PcmChunk } from '../device/PcmSource';
+import { Emitter } from '../Emitter';
+import { StateStore } from '../StateStore';
+import { DecodingPipeline, type SignalFrame } from './DecodingPipeline';
+import { PictureCoordinator } from './PictureCoordinator';
+import type { ReceiverDependencies } from './ReceiverDependencies';
+import {
+  IDLE_INPUT_STATE,
+  INITIAL_RECEIVER_STATE,
+  type ReceiverNotice,
+  type ResultSelection,
+  type StopReason,
+} from './receiverState';
+
+/** The app's one receiver. It owns the microphone and outlives every screen. No method rejects. */
+export class ReceiveController {
+  private readonly store = new StateStore(INITIAL_RECEIVER_STATE);
+  private readonly signalFrames = new Emitter<SignalFrame>();
+  private readonly notices = new Emitter<ReceiverNotice>();
+  private readonly pictures: PictureCoordinator;
+  private capture: PcmCapture | null = null;
+  private pipeline: DecodingPipeline | null = null;
+  private pendingStart = Promise.resolve();
+  private requestedSampleRate = 0;
+
+  constructor(private readonly dependencies: ReceiverDependencies) {
+    this.pictures = new PictureCoordinator(dependencies, this.store, (notice) => this.notices.emit(notice));
+  }
+
+  readonly getState = this.store.getState;
+  readonly subscribe = this.store.subscribe;
+  readonly subscribeToSignal = this.signalFrames.subscribe;
+  readonly subscribeToNotices = this.notices.subscribe;
+
+  /** Calls `listener` with the picture on the canvas: at once, and then at most once for each chunk. */
+  subscribeToPicture(listener: (picture: Picture | null) => void): () => void {
+    listener(this.pictures.displayedPicture);
+    return this.pictures.pixelChanges.subscribe(() => listener(this.pictures.displayedPicture));
+  }
+
+  /** Asks for permission and opens the microphone. A failure leaves the phase `idle`, with a `stopReason`. */
+  start(): Promise<void> {
+    if (this.getState().phase === 'idle') {
+      this.store.updateState({ phase: 'starting', stopReason: null });
+      this.pendingStart = this.openCapture().catch(() => this.closeCapture('startFailed'));
+    }
+    return this.pendingStart;
+  }
+
+  /** Ends the arriving picture and resolves once the microphone is released. */
+  async stop(reason?: 'playback'): Promise<void> {
+    if (this.getState().phase === 'starting') await this.pendingStart;
+    if (this.getState().phase !== 'idle') this.closeCapture(reason ?? null);
+  }
+
+  /** Clears a denial after the user has granted access in the system settings. */
+  async refreshPermission(): Promise<void> {
+    const isGranted = await this.dependencies.pcmSource.hasPermission();
+    if (isGranted && this.getState().stopReason === 'permissionDenied') this.store.updateState({ stopReason: null });
+  }
+
+  setFixedMode(fixedModeId: ModeId | null): void {
+    if (fixedModeId === this.getState().fixedModeId) return;
+    this.store.updateState({ fixedModeId });
+    this.pipeline?.runCommand((decoder) => decoder.setFixedMode(fixedModeId));
+  }
+
+  acceptSuggestedMode(): void {
+    this.pipeline?.runCommand((decoder) => decoder.acceptSuggestedMode());
+  }
+
+  /** Discard takes effect when the sheet closes, but it prevents a resume at once. */
+  selectResult(selection: ResultSelection): void {
+    this.pictures.selectResult(selection);
+    if (this.pictures.isOpenPictureDiscarded) this.pipeline?.runCommand((decoder) => decoder.endPicture());
+  }
+
+  closeResult(): void {
+    this.pictures.closeResult();
+  }
+
+  retrySaves(): Promise<void> {
+    return this.pictures.retrySaves();
+  }
+
+  private async openCapture(): Promise<void> {
+    const { pcmSource, settingsStore } = this.dependencies;
+    if (!(await pcmSource.requestPermission())) {
+      this.notices.emit('permissionDenied');
+      return this.closeCapture('permissionDenied');
+    }
+
+    this.requestedSampleRate = settingsStore.getSettings().sampleRate;
+    this.capture = await pcmSource.startCapture({
+      sampleRate: this.requestedSampleRate,
+      onChunk: (chunk) => this.handleChunk(chunk),
+      onInterruption: (reason) => this.closeCapture(reason),
+    });
+    if (this.getState().phase === 'starting') this.store.updateState({ phase: 'listening', levelRating: 'quiet' });
+  }
+
+  private closeCapture(stopReason: StopReason | null): void {
+    this.capture?.stop();
+    this.capture = null;
+    this.closePipeline();
+    this.store.updateState({ ...IDLE_INPUT_STATE, stopReason });
+  }
+
+  private closePipeline(): void {
+    this.pipeline?.runCommand((decoder) => decoder.flush());
+    this.pipeline = null;
+  }
+
+  private handleChunk({ samples, sampleRate }: PcmChunk): void {
+    if (this.pipeline?.sampleRate !== sampleRate) this.closePipeline();
+    try {
+      this.pipeline ??= new DecodingPipeline(sampleRate, this.store, this.pictures);
+    } catch {
+      // The decoder refuses a sample rate outside its range.
+      return this.closeCapture('startFailed');
+    }
+
+    const settings = this.dependencies.settingsStore.getSettings();
+    this.signalFrames.emit(this.pipeline.pushSamples(samples, settings));
+
+    // A new sample rate setting needs a new capture, which waits until no picture is arriving.
+    if (settings.sampleRate !== this.requestedSampleRate && this.getState().phase === 'listening') {
+      this.closeCapture(null);
+      void this.start();
+    }
+  }
+}

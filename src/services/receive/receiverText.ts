@@ -1,0 +1,67 @@
+/** The receiver's states in the user's words, shared by the screen, the progress bar and the screen reader. */
+import { APP_NAME } from '@/constants/app';
+
+import type { ReceiverPhase, ReceiverState, StopReason } from './receiverState';
+
+export const UNKNOWN_VIS_TITLE = 'Unknown VIS';
+export const STORAGE_ERROR_TITLE = 'Not enough storage';
+
+export const PHASE_TITLES: Record<ReceiverPhase, string> = {
+  idle: 'Idle',
+  starting: 'Idle',
+  listening: 'Listening',
+  receiving: 'Receiving',
+  signalLost: 'Signal lost',
+};
+
+/** `summary` fits the status row and a hint; `title` and `description` fill the empty canvas. */
+export const STOP_REASON_TEXTS: Record<StopReason, { summary: string; title: string; description: string }> = {
+  permissionDenied: {
+    summary: 'Microphone not allowed',
+    title: 'Microphone access is off',
+    description: `${APP_NAME} needs the microphone to hear pictures. It is used only for receiving, and nothing leaves this phone.`,
+  },
+  startFailed: {
+    summary: 'Microphone unavailable',
+    title: 'The microphone didn’t start',
+    description: 'A call or another app may be using it. Close that, then tap Start.',
+  },
+  microphoneLost: {
+    summary: 'Microphone interrupted',
+    title: 'Receiving stopped',
+    description: 'A call, another app or a cable change took the microphone. Tap Start to listen again.',
+  },
+  background: {
+    summary: 'App left the screen',
+    title: 'Receiving stopped',
+    description: `${APP_NAME} listens only while it is on screen. Tap Start to listen again.`,
+  },
+  playback: {
+    summary: 'Audio was played',
+    title: 'Receiving stopped',
+    description: 'The phone can’t listen while it plays audio. Tap Start to listen again.',
+  },
+};
+
+export const NOTICE_TEXTS = {
+  audioLost: { title: STORAGE_ERROR_TITLE, description: 'This picture is kept without its audio.' },
+  saveFailed: { title: STORAGE_ERROR_TITLE, description: 'Free some space, then tap Retry.' },
+  discardFailed: { title: 'Couldn’t discard the picture', description: 'You can delete it from History.' },
+  autoSaveDenied: { title: 'Not saved to Photos', description: `Allow ${APP_NAME} to add photos.` },
+  autoSaveFailed: { title: 'Not saved to Photos', description: 'The picture is still in History.' },
+};
+
+export function getResultTitle(isComplete: boolean): string {
+  return isComplete ? 'Complete' : 'Partial';
+}
+
+/** Returns what a screen reader says on entering `state`. It changes with the decoder's state, and not with each row. */
+export function getAnnouncement(state: ReceiverState): string | null {
+  const { phase, stopReason, mode, result, hasUnknownVis, suggestedMode } = state;
+  if (stopReason) return `${STOP_REASON_TEXTS[stopReason].title}. ${STOP_REASON_TEXTS[stopReason].description}`;
+  if (result) return `${getResultTitle(result.isComplete)}. ${result.rowCount} of ${result.mode.height} lines`;
+  if (suggestedMode) return `${UNKNOWN_VIS_TITLE}. The line timing matches ${suggestedMode.name}`;
+  if (hasUnknownVis) return UNKNOWN_VIS_TITLE;
+  if (phase === 'receiving') return mode && `${PHASE_TITLES.receiving} ${mode.name}`;
+  return phase === 'listening' || phase === 'signalLost' ? PHASE_TITLES[phase] : null;
+}
