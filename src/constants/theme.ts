@@ -22,6 +22,9 @@ export const colors = {
   warning: '#FF9500',
   danger: '#FF3B30',
   warningSurface: '#1F1200',
+  waterfallFloor: '#040810',
+  waterfallLow: '#021636',
+  waterfallMid: '#002C6C',
 } as const;
 
 export type ColorName = keyof typeof colors;

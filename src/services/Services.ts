@@ -1,3 +1,5 @@
+import type { SkData } from '@shopify/react-native-skia';
+
 import type { AudioPlayer } from './device/AudioPlayer';
 import type { Haptics } from './device/Haptics';
 import type { KeepAwake } from './device/KeepAwake';
@@ -13,6 +15,7 @@ export interface Services extends StorageDevices {
   audioPlayer: AudioPlayer;
   systemVolume: SystemVolume;
   photoPicker: PhotoPicker;
+  loadCallsignFont: () => Promise<SkData>;
   haptics: Haptics;
   keepAwake: KeepAwake;
   systemSettings: SystemSettings;

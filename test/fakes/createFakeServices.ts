@@ -1,5 +1,6 @@
 import type { Services } from '@/services/Services';
 
+import { loadTestCallsignFont } from '../loadTestCallsignFont';
 import { createFakeStorageDevices } from './createFakeStorageDevices';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeHaptics } from './FakeHaptics';
@@ -10,12 +11,14 @@ import { FakeSystemSettings } from './FakeSystemSettings';
 import { FakeSystemVolume } from './FakeSystemVolume';
 
 function createDefaultFakes() {
+  const storageDevices = createFakeStorageDevices();
   return {
-    ...createFakeStorageDevices(),
+    ...storageDevices,
     pcmSource: new FakePcmSource(),
-    audioPlayer: new FakeAudioPlayer(),
+    audioPlayer: new FakeAudioPlayer(storageDevices.fileStore),
     systemVolume: new FakeSystemVolume(),
     photoPicker: new FakePhotoPicker(),
+    loadCallsignFont: loadTestCallsignFont,
     haptics: new FakeHaptics(),
     keepAwake: new FakeKeepAwake(),
     systemSettings: new FakeSystemSettings(),

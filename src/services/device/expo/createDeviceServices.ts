@@ -7,6 +7,7 @@ import { ExpoHaptics } from './ExpoHaptics';
 import { ExpoKeepAwake } from './ExpoKeepAwake';
 import { ExpoPcmSource } from './ExpoPcmSource';
 import { ExpoPhotoPicker } from './ExpoPhotoPicker';
+import { loadBundledCallsignFont } from './loadBundledCallsignFont';
 import { NativeSystemVolume } from './NativeSystemVolume';
 
 export function createDeviceServices(): Services {
@@ -16,6 +17,7 @@ export function createDeviceServices(): Services {
     pcmSource: new ExpoPcmSource(),
     audioPlayer: new ExpoAudioPlayer(),
     photoPicker: new ExpoPhotoPicker(),
+    loadCallsignFont: loadBundledCallsignFont,
     haptics: new ExpoHaptics(),
     keepAwake: new ExpoKeepAwake(),
     systemSettings: { open: openSettings },

@@ -1,0 +1,13 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug: `${slug}-dev`,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  backgroundColor,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+};

@@ -1,0 +1,43 @@
+import { expect, test } from './fixtures';
+
+test('shows the notice only until it is accepted', async ({ page, app }) => {
+  await app.launch();
+  await app.takeScreenshot('notice');
+
+  await app.tapButton('Continue');
+  await app.openTab('History');
+  await expect(page.getByText(/^No images yet/)).toBeVisible();
+  await app.launch();
+
+  await expect(page.getByRole('heading', { name: 'Receive', exact: true })).toBeVisible();
+});
+
+test('leads from an unknown link back to Receive', async ({ page, app }) => {
+  await app.open({ path: '/unknown' });
+  await app.takeScreenshot('not-found');
+
+  await app.tapButton('Go to Receive');
+
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
+});
+
+test('closes a sheet that is swiped down', async ({ page, app }) => {
+  await app.open();
+  await app.tapButton(/Auto \(VIS\)/);
+  const sheetTitle = page.getByRole('heading', { name: 'Receive mode' });
+
+  await sheetTitle.hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 800, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(sheetTitle).toHaveCount(0);
+});
+
+test('frames the app at phone width in a desktop window', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 860 });
+
+  await page.goto('/');
+
+  await expect(page.frameLocator('iframe').getByRole('button', { name: 'Continue' })).toBeVisible();
+});
