@@ -9,6 +9,8 @@ export const colors = {
   handle: '#555555',
   hairline: 'rgba(255,255,255,0.1)',
   guideLine: 'rgba(255,255,255,0.06)',
+  frameEdge: 'rgba(255,255,255,0.6)',
+  frameGrid: 'rgba(255,255,255,0.2)',
   scrim: 'rgba(0,0,0,0.64)',
   accent: '#007BFF',
   accentLight: '#8CC3FF',

@@ -51,6 +51,15 @@ export function convertToPcm16(samples: Float32Array): Int16Array {
   return pcm;
 }
 
+export function convertFromPcm16(pcm: Int16Array): Float32Array {
+  const sampleCount = pcm.length;
+  const samples = new Float32Array(sampleCount);
+  for (let index = 0; index < sampleCount; index++) {
+    samples[index] = pcm[index] / PCM16_FULL_SCALE;
+  }
+  return samples;
+}
+
 /** Returns the WAV data bytes of `pcm` without a copy. WAV and all supported processors are little-endian. */
 export function getPcm16Bytes(pcm: Int16Array): Uint8Array {
   return new Uint8Array(pcm.buffer, pcm.byteOffset, pcm.byteLength);

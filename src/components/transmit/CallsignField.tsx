@@ -1,0 +1,70 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { colors, fontFamilies, maxFontScales, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/constants/theme';
+import { MAX_OVERLAY_TEXT_LENGTH } from '@/services/imaging/framing';
+
+const HEIGHT = 52;
+
+export function CallsignField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
+  return (
+    <View style={styles.field}>
+      <BottomSheetTextInput
+        aria-label="Callsign text"
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_OVERLAY_TEXT_LENGTH}
+        placeholder="Your callsign"
+        placeholderTextColor={colors.textTertiary}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        keyboardAppearance="dark"
+        selectionColor={colors.accent}
+        maxFontSizeMultiplier={maxFontScales.chrome}
+        style={[styles.input, value !== '' && styles.filledInput]}
+      />
+      <AppText variant="monoSmall" color="textTertiary" isChrome>
+        {`${value.length} / ${MAX_OVERLAY_TEXT_LENGTH}`}
+      </AppText>
+      {value !== '' && (
+        <PressableScale aria-label="Clear callsign" onPress={() => onChange('')} style={styles.clearButton}>
+          <Icon name="close-circle" color="textTertiary" />
+        </PressableScale>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: HEIGHT,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.textPrimary,
+    fontSize: typography.monoLarge.fontSize,
+  },
+  filledInput: { fontFamily: fontFamilies.monoBold },
+  clearButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -spacing.lg,
+  },
+});
