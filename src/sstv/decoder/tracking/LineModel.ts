@@ -1,0 +1,97 @@
+/** The fitted position and tuning of every line of a transmission. */
+import { computeMedian } from '../../dsp/listMath';
+import { SAMPLES_PER_MS } from '../baseband';
+import type { Pulse } from './measurePulse';
+import { PULSE_SCORE } from './syncProfile';
+import type { SyncGeometry, SyncTrain } from './syncTrain';
+import { TrendFit, type TrendOptions } from './TrendFit';
+
+/** In baseband samples. */
+const TIMING_OPTIONS: TrendOptions = {
+  minDeviation: 0.01 * SAMPLES_PER_MS,
+  typicalSlope: 0.5 * SAMPLES_PER_MS,
+  slopeSignificance: 1,
+  minStep: 1.2 * SAMPLES_PER_MS,
+  minWander: 0.05 * SAMPLES_PER_MS,
+};
+
+/** In Hz. Most signals do not drift, and echo makes a pulse's apparent frequency depend on the picture. */
+const TUNING_OPTIONS: TrendOptions = {
+  minDeviation: 1,
+  typicalSlope: 0.5,
+  slopeSignificance: 4,
+  minStep: 25,
+  minWander: 6,
+};
+
+export class LineModel {
+  readonly timing = new TrendFit(TIMING_OPTIONS);
+  private readonly tuning = new TrendFit(TUNING_OPTIONS);
+  private readonly geometry: SyncGeometry;
+  /** The error of the pulses' frequency. Echo biases a short pulse, but not the header's long tones. */
+  private tuningBiasHz = 0;
+
+  /** `headerOffsetHz` is the tuning offset that the transmission's header had, if it had one. */
+  constructor(
+    train: SyncTrain,
+    private readonly headerOffsetHz: number | null,
+  ) {
+    this.geometry = train.geometry;
+    this.reset(train);
+  }
+
+  get period(): number {
+    return this.geometry.period + this.timing.slope;
+  }
+
+  reset({ edgeIndex, period, offsetHz }: SyncTrain): void {
+    this.timing.reset(edgeIndex, period - this.geometry.period);
+    this.tuning.reset(offsetHz, 0);
+    this.tuningBiasHz = 0;
+  }
+
+  getEdgeIndex(lineIndex: number): number {
+    return this.timing.getValue(lineIndex) + lineIndex * this.geometry.period;
+  }
+
+  /** Returns the edge as if the transmitter's clock were exact. Timing steps still apply. */
+  getNominalEdgeIndex(lineIndex: number): number {
+    return this.timing.getIntercept(lineIndex) + lineIndex * this.geometry.period;
+  }
+
+  getOffsetHz(lineIndex: number): number {
+    return this.tuning.getValue(lineIndex) - this.tuningBiasHz;
+  }
+
+  /** Returns the evenly spaced train that agrees with the model at `lineIndex`. */
+  getTrain(lineIndex: number): SyncTrain {
+    const { geometry, period } = this;
+    const edgeIndex = this.getEdgeIndex(lineIndex) - lineIndex * period;
+    return { geometry, edgeIndex, period, offsetHz: this.getOffsetHz(lineIndex) };
+  }
+
+  shiftTiming(firstLine: number, shift: number): void {
+    this.timing.addStep(firstLine, this.timing.getValue(firstLine) + shift);
+  }
+
+  setOffsetHz(firstLine: number, offsetHz: number): void {
+    this.tuning.addStep(firstLine, offsetHz + this.tuningBiasHz);
+  }
+
+  fit(pulses: Pulse[], hasSignal: boolean[]): void {
+    const ratios = pulses.map((pulse, line) => (hasSignal[line] && pulse.score > PULSE_SCORE ? pulse.toneRatio : 0));
+    const typicalRatio = computeMedian(ratios.filter((ratio) => ratio > 0));
+    if (typicalRatio === 0) return;
+    const weights = ratios.map((ratio) => Math.min(1, ratio / typicalRatio) ** 2);
+    const { period } = this.geometry;
+    this.timing.update(
+      pulses.map((pulse, line) => pulse.edgeIndex - line * period),
+      weights,
+    );
+    this.tuning.update(
+      pulses.map((pulse) => pulse.offsetHz),
+      weights,
+    );
+    if (this.headerOffsetHz !== null) this.tuningBiasHz = this.tuning.getValue(0) - this.headerOffsetHz;
+  }
+}

@@ -1,0 +1,172 @@
+/**
+ * Follows one transmission's sync pulses, line by line.
+ * Each pulse is measured where the model predicts it, and the model is then refitted to all pulses. When several
+ * lines show that the prediction was wrong, the model is corrected and those lines are measured again.
+ */
+import { computeMean } from '../../dsp/listMath';
+import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
+import type { ToneMeter } from '../ToneMeter';
+import { alignTrain, type ShiftRange } from './alignTrain';
+import { LineModel } from './LineModel';
+import { findParityError, measureParityMismatch } from './lineParity';
+import { measurePulse, type Pulse } from './measurePulse';
+import { assessSignalPresence } from './signalPresence';
+import { measureSyncProfile, type SyncProfile } from './syncProfile';
+import { computeEdgeError, type SyncGeometry, type SyncTrain } from './syncTrain';
+import { findTimingStep } from './timingStep';
+
+/** Transmitters omit a 20 ms starting sync, or send the first pulse up to 60 ms late. */
+const FIRST_PULSE_SHIFTS: ShiftRange = { min: -30 * SAMPLES_PER_MS, max: 70 * SAMPLES_PER_MS };
+/** Line counts at which an unconfirmed train is aligned afresh. A weak signal needs the later ones. */
+const ALIGNMENT_LINE_COUNTS = [1, 2, 3, 4, 6, 8, 12, 16, 24, 32];
+const PROFILE_COUNT = Math.max(...ALIGNMENT_LINE_COUNTS);
+/** Enough lines to find a timing step at −3 dB SNR. */
+const STEP_SEARCH_LINE_COUNT = 12;
+/** Pulses this close to the prediction are on the same line timing. */
+const SAME_TIMING_SHIFT = 12 * SAMPLES_PER_MS;
+/** Dropped audio moves the pulses at once. After a longer gap, other timing may be another transmission. */
+const MAX_STEP_GAP_S = 4;
+/** Bounds the work of one decoder step after a late lock. */
+const MAX_LINES_PER_STEP = 6;
+
+export class LineTracker {
+  readonly geometry: SyncGeometry;
+  readonly model: LineModel;
+  readonly pulses: Pulse[] = [];
+  presence = assessSignalPresence([]);
+  /** Set when a later header announces a transmission whose pulses must not be mistaken for a timing step. */
+  hasCompetitor = false;
+  private readonly parityMismatches: number[] = [];
+  /** Indexed by line. Only the latest `PROFILE_COUNT` are kept. */
+  private readonly profiles = new Map<number, SyncProfile>();
+  private lastStep = { firstLine: 0, shift: 0 };
+
+  constructor(
+    private readonly meter: ToneMeter,
+    private readonly initialTrain: SyncTrain,
+    private readonly hasHeader: boolean,
+  ) {
+    this.geometry = initialTrain.geometry;
+    this.model = new LineModel(initialTrain, hasHeader ? initialTrain.offsetHz : null);
+  }
+
+  get isFinished(): boolean {
+    return this.pulses.length === this.geometry.mode.lineCount;
+  }
+
+  /** The end of the last line with signal. */
+  get signalEndIndex(): number {
+    return this.getLineStartIndex(this.presence.hasSignal.length);
+  }
+
+  get gapS(): number {
+    return (this.meter.history.endIndex - this.signalEndIndex) / BASEBAND_RATE;
+  }
+
+  getLineStartIndex(lineIndex: number): number {
+    return this.model.getEdgeIndex(lineIndex) - this.geometry.edgeOffset;
+  }
+
+  /** Returns the mean tone ratio of the pulses between two baseband indices. */
+  measureStrength(startIndex = -Infinity, endIndex = Infinity): number {
+    const pulses = this.pulses.filter((pulse) => pulse.edgeIndex >= startIndex && pulse.edgeIndex < endIndex);
+    return computeMean(pulses.map((pulse) => pulse.toneRatio));
+  }
+
+  /** Tracks a bounded count of the lines that end by `endIndex`. Returns whether there were any. */
+  advance(endIndex: number): boolean {
+    let count = 0;
+    for (; count < MAX_LINES_PER_STEP && this.hasNextLine(endIndex); count++) {
+      this.measureNextLine();
+      this.correctModel(endIndex);
+      this.refit();
+    }
+    return count > 0;
+  }
+
+  /** Returns whether the pulses of `train` can be a continuation of this transmission. */
+  matchesTrain(train: SyncTrain): boolean {
+    const error = computeEdgeError(this.model.getTrain(this.pulses.length), train.edgeIndex);
+    return train.geometry === this.geometry && Math.abs(error) <= this.getMaxShift();
+  }
+
+  /** Continues on `train`, whose pulses the tracker missed because the tuning or the period was too far off. */
+  adoptTrain(train: SyncTrain): void {
+    const { model } = this;
+    const lineIndex = Math.max(
+      0,
+      Math.round((train.edgeIndex - model.getTrain(this.pulses.length).edgeIndex) / model.period),
+    );
+    if (this.presence.isConfirmed) {
+      const firstLine = Math.min(lineIndex, this.pulses.length);
+      model.shiftTiming(firstLine, train.edgeIndex - model.getEdgeIndex(lineIndex));
+      model.setOffsetHz(firstLine, train.offsetHz);
+      this.remeasureLines(firstLine, this.meter.history.endIndex);
+    } else {
+      model.reset({ ...train, edgeIndex: train.edgeIndex - lineIndex * train.period });
+      this.remeasureLines(0, this.meter.history.endIndex);
+    }
+    this.refit();
+  }
+
+  private hasNextLine(endIndex: number): boolean {
+    return !this.isFinished && this.getLineStartIndex(this.pulses.length) + this.geometry.period <= endIndex;
+  }
+
+  private measureNextLine(): void {
+    const { meter, geometry, model } = this;
+    const lineIndex = this.pulses.length;
+    const predicted = { edgeIndex: model.getEdgeIndex(lineIndex), offsetHz: model.getOffsetHz(lineIndex) };
+    const profile = measureSyncProfile(meter, geometry, predicted.edgeIndex, predicted.offsetHz);
+    this.profiles.set(lineIndex, profile);
+    this.profiles.delete(lineIndex - PROFILE_COUNT);
+    this.pulses.push(measurePulse(meter, geometry, profile, predicted));
+    this.parityMismatches.push(measureParityMismatch(meter, model.getTrain(lineIndex), lineIndex));
+  }
+
+  private remeasureLines(firstLine: number, endIndex: number): void {
+    const lineCount = this.pulses.length;
+    this.pulses.length = firstLine;
+    this.parityMismatches.length = firstLine;
+    this.profiles.forEach((_, lineIndex) => lineIndex >= firstLine && this.profiles.delete(lineIndex));
+    while (this.pulses.length < lineCount && this.hasNextLine(endIndex)) this.measureNextLine();
+  }
+
+  private correctModel(endIndex: number): void {
+    if (this.hasHeader && !this.presence.isConfirmed && ALIGNMENT_LINE_COUNTS.includes(this.pulses.length)) {
+      this.model.reset(alignTrain(this.initialTrain, [...this.profiles.values()], FIRST_PULSE_SHIFTS));
+      this.remeasureLines(0, Infinity);
+    }
+    const latestLines = [...this.profiles]
+      .slice(-STEP_SEARCH_LINE_COUNT)
+      .map(([lineIndex, profile]) => ({ profile, edgeIndex: this.model.getEdgeIndex(lineIndex) }));
+    const step = findTimingStep(latestLines, this.getMaxShift());
+    if (step) this.applyStep(this.pulses.length - step.lineCount, step.shift, Infinity);
+
+    const wrongLine = findParityError(this.parityMismatches);
+    if (wrongLine !== null) {
+      // The pulses fix a step only to within whole periods. A wrong parity means that it went the other way.
+      const { firstLine, shift } = this.lastStep;
+      const followsStep = wrongLine - firstLine < STEP_SEARCH_LINE_COUNT && shift !== 0;
+      const direction = followsStep && shift < 0 ? 1 : -1;
+      this.applyStep(followsStep ? Math.min(firstLine, wrongLine) : wrongLine, direction * this.model.period, endIndex);
+    }
+  }
+
+  private applyStep(firstLine: number, shift: number, endIndex: number): void {
+    this.lastStep = { firstLine, shift };
+    this.model.shiftTiming(firstLine, shift);
+    this.remeasureLines(firstLine, endIndex);
+  }
+
+  /** A header tells how long its transmission lasts, so until then pulses of its mode and tuning belong to it. */
+  private getMaxShift(): number {
+    const isAnyShiftAllowed = !this.hasCompetitor && (this.hasHeader || this.gapS < MAX_STEP_GAP_S);
+    return isAnyShiftAllowed ? Infinity : SAME_TIMING_SHIFT;
+  }
+
+  private refit(): void {
+    this.presence = assessSignalPresence(this.pulses.map((pulse) => pulse.score));
+    this.model.fit(this.pulses, this.presence.hasSignal);
+  }
+}

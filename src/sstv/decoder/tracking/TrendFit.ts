@@ -1,0 +1,169 @@
+/**
+ * A robust fit of one quantity per line, such as the sync position or the tuning offset.
+ * The model is a straight line with steps, plus slow wander. The slope, a step and the wander each enter the result
+ * only as far as they stand out of the measurement noise, so a steady signal is averaged over the whole picture.
+ */
+import { computeMedian } from '../../dsp/listMath';
+
+/** Converts the median absolute value of Gaussian noise to its standard deviation. */
+const DEVIATION_PER_MEDIAN = 1.48;
+/** A residual of this many deviations has half weight. */
+const OUTLIER_DEVIATIONS = 2.4;
+/** A step is this many consecutive residuals beyond `STEP_DEVIATIONS` on one side. */
+const STEP_LINE_COUNT = 4;
+const STEP_DEVIATIONS = 3;
+/** Wander is the mean residual within this many lines. */
+const WANDER_RADIUS = 6;
+
+export interface TrendOptions {
+  /** The precision of the best measurements. */
+  minDeviation: number;
+  /** The largest common slope per line. It restrains the slope while there are few lines. */
+  typicalSlope: number;
+  /** A slope within this many standard errors of zero is treated as zero. */
+  slopeSignificance: number;
+  minStep: number;
+  /** The root mean square below which wander is ignored. */
+  minWander: number;
+}
+
+interface Segment {
+  firstLine: number;
+  /** The segment's value, extrapolated to line 0. */
+  intercept: number;
+}
+
+export class TrendFit {
+  slope = 0;
+  /** The standard deviation of one measurement. */
+  deviation = 0;
+  private segments: Segment[] = [];
+  private wander: number[] = [];
+
+  constructor(private readonly options: TrendOptions) {}
+
+  /** Forgets all steps, and sets the line from which the next `update` iterates. */
+  reset(intercept: number, slope: number): void {
+    this.slope = slope;
+    this.segments = [{ firstLine: 0, intercept }];
+    this.wander = [];
+  }
+
+  /** Starts a segment that has `value` at `firstLine`, replacing any that start there or later. */
+  addStep(firstLine: number, value: number): void {
+    this.segments = this.segments.filter((segment) => segment.firstLine < firstLine);
+    this.segments.push({ firstLine, intercept: value - this.slope * firstLine });
+    this.wander = [...this.wander.slice(0, firstLine), 0];
+  }
+
+  /** Returns the fitted value without the slope and the wander. */
+  getIntercept(lineIndex: number): number {
+    let segmentIndex = this.segments.length - 1;
+    while (segmentIndex > 0 && this.segments[segmentIndex].firstLine > lineIndex) segmentIndex--;
+    return this.segments[segmentIndex].intercept;
+  }
+
+  /** Returns the fitted value, which is a prediction for lines not yet measured. */
+  getValue(lineIndex: number): number {
+    const wander = this.wander[Math.min(lineIndex, this.wander.length - 1)] ?? 0;
+    return this.getIntercept(lineIndex) + this.slope * lineIndex + wander;
+  }
+
+  /** Runs one iteration of reweighted least squares on all lines so far. Lines of weight 0 are ignored. */
+  update(values: number[], weights: number[]): void {
+    if (!weights.some((weight) => weight > 0)) return;
+    this.detectStep(values, weights);
+    const residuals = this.computeResiduals(values);
+    const spread = this.estimateDeviation(residuals.filter((_, line) => weights[line] > 0));
+    const robustWeights = weights.map(
+      (weight, line) => weight / (1 + (residuals[line] / (OUTLIER_DEVIATIONS * spread)) ** 2),
+    );
+    this.fitSegments(values, robustWeights, spread);
+    const measured = residuals.filter((_, line) => weights[line] > 0);
+    const differences = measured.slice(1).map((residual, index) => (residual - measured[index]) / Math.SQRT2);
+    this.deviation = this.estimateDeviation(differences);
+    this.fitWander(this.computeResiduals(values), robustWeights);
+  }
+
+  private computeResiduals(values: number[]): number[] {
+    return values.map((value, line) => value - this.getIntercept(line) - this.slope * line);
+  }
+
+  private estimateDeviation(errors: number[]): number {
+    return Math.max(this.options.minDeviation, DEVIATION_PER_MEDIAN * computeMedian(errors.map(Math.abs)));
+  }
+
+  private detectStep(values: number[], weights: number[]): void {
+    const firstLine = values.length - STEP_LINE_COUNT;
+    const lastSegment = this.segments[this.segments.length - 1];
+    if (firstLine < lastSegment.firstLine + STEP_LINE_COUNT || weights.slice(firstLine).includes(0)) return;
+    const expected = this.getValue(firstLine - 1) + this.slope;
+    const errors = values.slice(firstLine).map((value, index) => value - expected - this.slope * index);
+    const threshold = Math.max(this.options.minStep, STEP_DEVIATIONS * this.deviation);
+    if (Math.min(...errors) > threshold || Math.max(...errors) < -threshold) {
+      this.addStep(firstLine, expected + computeMedian(errors));
+    }
+  }
+
+  private fitSegments(values: number[], weights: number[], spread: number): void {
+    const moments = this.segments.map(({ firstLine }, index) =>
+      computeMoments(values, weights, firstLine, this.segments[index + 1]?.firstLine ?? values.length),
+    );
+    const { typicalSlope, slopeSignificance } = this.options;
+    const lineVariation = moments.reduce((sum, moment) => sum + moment.lineVariation, (spread / typicalSlope) ** 2);
+    const slope = moments.reduce((sum, moment) => sum + moment.covariation, 0) / lineVariation;
+    const insignificantSquare = (slopeSignificance * spread) ** 2 / lineVariation;
+    this.slope = slope * Math.max(0, 1 - insignificantSquare / slope ** 2);
+    moments.forEach(({ weight, meanLine, meanValue }, index) => {
+      if (weight > 0) this.segments[index].intercept = meanValue - this.slope * meanLine;
+    });
+  }
+
+  private fitWander(residuals: number[], weights: number[]): void {
+    const lineCount = residuals.length;
+    const means: number[] = [];
+    let residualSum = 0;
+    // The initial weight pulls the mean towards zero where few lines were measured.
+    let weightSum = 0.5;
+    let power = 0;
+    for (let line = -WANDER_RADIUS; line < lineCount; line++) {
+      const entering = line + WANDER_RADIUS;
+      const leaving = line - WANDER_RADIUS - 1;
+      if (entering < lineCount) {
+        residualSum += weights[entering] * residuals[entering];
+        weightSum += weights[entering];
+      }
+      if (leaving >= 0) {
+        residualSum -= weights[leaving] * residuals[leaving];
+        weightSum -= weights[leaving];
+      }
+      if (line >= 0) {
+        means.push(residualSum / weightSum);
+        power += (means[line] * means[line]) / lineCount;
+      }
+    }
+    const noisePower = (2 * this.deviation ** 2) / (2 * WANDER_RADIUS + 1) + this.options.minWander ** 2;
+    const gain = Math.max(0, 1 - noisePower / power);
+    this.wander = means.map((mean) => gain * mean);
+  }
+}
+
+/** Returns the weighted means of lines `startLine` to `endLine`, and their sums of squares about those means. */
+function computeMoments(values: number[], weights: number[], startLine: number, endLine: number) {
+  let weight = 0;
+  let meanLine = 0;
+  let meanValue = 0;
+  let lineVariation = 0;
+  let covariation = 0;
+  for (let line = startLine; line < endLine; line++) {
+    const lineWeight = weights[line];
+    if (!(lineWeight > 0)) continue;
+    const lineError = line - meanLine;
+    weight += lineWeight;
+    meanLine += (lineError * lineWeight) / weight;
+    meanValue += ((values[line] - meanValue) * lineWeight) / weight;
+    lineVariation += lineWeight * lineError * (line - meanLine);
+    covariation += lineWeight * lineError * (values[line] - meanValue);
+  }
+  return { weight, meanLine, meanValue, lineVariation, covariation };
+}

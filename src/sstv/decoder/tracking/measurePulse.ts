@@ -1,0 +1,47 @@
+/** Measures one line's sync pulse near its predicted position. */
+import { SAMPLES_PER_MS } from '../baseband';
+import { SLIDING_HOP, type ToneMeter } from '../ToneMeter';
+import { measureSyncEdge } from './syncEdge';
+import { getRatio, getScore, type SyncProfile } from './syncProfile';
+import { getPulseInterior, type SyncGeometry } from './syncTrain';
+
+/** Larger errors are timing steps, which need several lines of evidence. */
+const SEARCH_RADIUS = 4 * SAMPLES_PER_MS;
+/** Below this tone ratio (about 1 dB SNR) the matched filter's peak is noisier than the prediction. */
+const MIN_PEAK_RATIO = 0.55;
+
+export interface Pulse {
+  edgeIndex: number;
+  offsetHz: number;
+  /** The score at the predicted position. */
+  score: number;
+  /** The tone ratio of the pulse's interior. */
+  toneRatio: number;
+}
+
+function findPeakEdge(profile: SyncProfile, predictedEdgeIndex: number): number {
+  let peakEdgeIndex = predictedEdgeIndex;
+  for (let shift = -SEARCH_RADIUS; shift <= SEARCH_RADIUS; shift += SLIDING_HOP) {
+    if (getRatio(profile, predictedEdgeIndex + shift) > getRatio(profile, peakEdgeIndex)) {
+      peakEdgeIndex = predictedEdgeIndex + shift;
+    }
+  }
+  const isDistinct = Math.abs(peakEdgeIndex - predictedEdgeIndex) > 1.5 * SLIDING_HOP;
+  return isDistinct && getRatio(profile, peakEdgeIndex) >= MIN_PEAK_RATIO ? peakEdgeIndex : predictedEdgeIndex;
+}
+
+export function measurePulse(
+  meter: ToneMeter,
+  geometry: SyncGeometry,
+  profile: SyncProfile,
+  predicted: { edgeIndex: number; offsetHz: number },
+): Pulse {
+  const peakEdgeIndex = findPeakEdge(profile, predicted.edgeIndex);
+  const interior = getPulseInterior(geometry, peakEdgeIndex, predicted.offsetHz);
+  return {
+    edgeIndex: measureSyncEdge(meter, geometry, peakEdgeIndex, predicted.offsetHz),
+    offsetHz: predicted.offsetHz + meter.measureFrequencyErrorHz([interior]),
+    score: getScore(profile, predicted.edgeIndex),
+    toneRatio: meter.measureRatio(interior),
+  };
+}
