@@ -2,8 +2,8 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import decodeWav from '@audio/decode-wav';
 import { PNG } from 'pngjs';
-import { WaveFile } from 'wavefile';
 
 import { SstvDecoder } from '@/sstv/decoder/SstvDecoder';
 import type { DecoderEvent, Picture } from '@/sstv/decoder/types';
@@ -19,12 +19,12 @@ interface Audio {
 /** Returns the mean of the file's channels. */
 function readWav(inputPath: string): Audio {
   try {
-    const wav = new WaveFile(readFileSync(inputPath));
-    wav.toBitDepth('32f');
-    const { sampleRate, numChannels: channelCount } = wav.fmt as { sampleRate: number; numChannels: number };
-    const interleaved = wav.getSamples(true);
-    const samples = new Float32Array(Math.floor(interleaved.length / channelCount));
-    interleaved.forEach((sample, index) => (samples[Math.floor(index / channelCount)] += sample / channelCount));
+    const { channelData, sampleRate } = decodeWav(readFileSync(inputPath));
+    if (channelData.length === 0) throw new Error('the file has no samples');
+    const samples = new Float32Array(channelData[0].length);
+    for (const channel of channelData) {
+      for (let index = 0; index < samples.length; index++) samples[index] += channel[index] / channelData.length;
+    }
     return { samples, sampleRate };
   } catch (error) {
     throw new Error(`cannot read ${inputPath} as WAV: ${(error as Error).message}`, { cause: error });

@@ -1,6 +1,6 @@
 /** The streaming SSTV decoder. It keeps time by counting samples, and its output does not depend on chunk sizes. */
 import type { ModeId } from '../modes';
-import type { Transmission } from './acquisition/transmission';
+import { isRestart, type Transmission } from './acquisition/transmission';
 import { TransmissionFinder } from './acquisition/TransmissionFinder';
 import { BASEBAND_RATE, SAMPLES_PER_MS } from './baseband';
 import { BasebandHistory } from './BasebandHistory';
@@ -107,9 +107,9 @@ export class SstvDecoder {
   }
 
   private startReception(transmission: Transmission): void {
-    this.endReception(
-      transmission.header && !this.reception?.tracker.presence.isLost ? transmission.header.startBitIndex : undefined,
-    );
+    // After a restart, the open picture's latest lines belong to the new one.
+    const isRestarted = this.reception !== null && isRestart(transmission, this.reception.tracker);
+    this.endReception(isRestarted ? transmission.header?.startBitIndex : undefined);
     this.reception = new Reception(transmission, this.history, this.isSlantCorrectionEnabled);
     this.events.push({ type: 'pictureStarted', picture: this.reception.picture });
   }

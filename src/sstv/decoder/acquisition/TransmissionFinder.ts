@@ -19,7 +19,7 @@ import {
   canTakeOver,
   createHeaderlessTransmission,
   createHeaderTransmission,
-  hasLineSync,
+  isObsolete,
   type Transmission,
 } from './transmission';
 import { UnknownHeader } from './UnknownHeader';
@@ -96,7 +96,7 @@ export class TransmissionFinder {
     this.candidates.forEach(({ tracker }) => tracker.advance(endIndex));
 
     const next = this.candidates.find((candidate) => (current ? canTakeOver(candidate, current) : canStart(candidate)));
-    this.candidates = this.candidates.filter((candidate) => candidate !== next && !candidate.tracker.isFinished);
+    this.candidates = this.candidates.filter((candidate) => candidate !== next && !isObsolete(candidate));
     if (next?.header) this.unknownHeader = null;
     return next ?? null;
   }
@@ -108,12 +108,12 @@ export class TransmissionFinder {
 
   private handleHeader(header: Header, current: LineTracker | null): void {
     if (!header.mode && !header.isClear) return;
-    const trackers = this.listTrackers(current);
-    for (const tracker of trackers) tracker.hasCompetitor = true;
+    for (const tracker of this.listTrackers(current)) {
+      tracker.hasCompetitor ||= header.mode === null || header.mode === tracker.geometry.mode;
+    }
     if (this.fixedModeId !== null) return;
     if (header.mode) {
-      const candidate = createHeaderTransmission(this.meter, header, header.mode);
-      this.addCandidate(candidate);
+      this.addCandidate(createHeaderTransmission(this.meter, header, header.mode));
     } else {
       this.unknownHeader = new UnknownHeader(this.meter, header);
       this.onUnknownHeader();
@@ -122,25 +122,21 @@ export class TransmissionFinder {
 
   private searchLineSync(current: LineTracker | null): void {
     const trackers = this.listTrackers(current);
-    const isTracked = (geometry: SyncGeometry) =>
-      trackers.some((tracker) => tracker.geometry === geometry && !tracker.presence.isLost);
+    // A picture's own video has periodic features, so the search covers only audio that no tracker accounts for.
+    const signalEndIndices = trackers
+      .filter(({ presence }) => presence.isConfirmed)
+      .map(({ signalEndIndex }) => signalEndIndex);
     const minIndex = Math.max(
       this.minIndex,
       this.unknownHeader?.header.startBitIndex ?? 0,
       this.meter.history.endIndex - TRACE_LENGTH,
+      ...signalEndIndices,
     );
-    const verified = this.syncSearch.findTrain(
-      minIndex,
-      (geometry) => this.allowsMode(geometry) && !isTracked(geometry),
-    );
+    const verified = this.syncSearch.findTrain(minIndex, (geometry) => this.allowsMode(geometry));
     if (!verified) return;
 
-    // Pulses that a tracker of this mode followed before it lost them are not a new transmission.
-    const lostTrackers = trackers.filter((tracker) => tracker.geometry === verified.geometry);
-    const startIndex = Math.max(minIndex, ...lostTrackers.map((tracker) => tracker.signalEndIndex));
-    if (verified.edgeIndex < startIndex) return;
-    const train = traceFirstLine(this.meter, verified, startIndex);
-    const owner = lostTrackers.find((tracker) => tracker.matchesTrain(train));
+    const train = traceFirstLine(this.meter, verified, minIndex);
+    const owner = trackers.find((tracker) => tracker.matchesTrain(train));
     if (owner) owner.adoptTrain(train);
     else if (this.unknownHeader) this.unknownHeader.suggestion = createHeaderlessTransmission(this.meter, train);
     else this.addCandidate(createHeaderlessTransmission(this.meter, train));

@@ -1,19 +1,13 @@
 /** The state after a clear header that names no supported mode. It lasts as long as that transmission's line sync. */
 import { BASEBAND_RATE } from '../baseband';
 import { convertRatioToSnrDb, type ToneMeter } from '../ToneMeter';
-import { measureSyncProfile } from '../tracking/syncProfile';
-import { getSyncGeometry } from '../tracking/syncTrain';
+
 import type { DecoderStatus } from '../types';
+import { PROBE_LENGTH, probeSyncPulse } from './probeSyncPulse';
 import { BIT_SPAN_LENGTH, type Header } from './readHeader';
 import { hasLineSync, type Transmission } from './transmission';
 
 const SYNC_TIMEOUT = 5 * BASEBAND_RATE;
-/** The unknown mode's pulses are at least as long as Martin's, so this geometry's filter finds them. */
-const PROBE_GEOMETRY = getSyncGeometry('martin1');
-/** A pulse at 3 dB SNR reaches this ratio, and noise about once in ten minutes. */
-const MIN_PULSE_RATIO = 0.72;
-/** Excludes a steady tone. */
-const MIN_PULSE_SCORE = 4;
 
 export class UnknownHeader {
   /** The supported mode that the line timing matches, tracked in case the user accepts it. */
@@ -47,11 +41,11 @@ export class UnknownHeader {
     if (this.suggestion?.tracker.advance(endIndex) && hasLineSync(this.suggestion)) {
       this.lastSyncIndex = Math.max(this.lastSyncIndex, this.suggestion.tracker.signalEndIndex);
     }
-    if (this.probedEndIndex + PROBE_GEOMETRY.period > endIndex) return;
-    const centerIndex = this.probedEndIndex + PROBE_GEOMETRY.period / 2;
-    const { ratios, scorePerRatio } = measureSyncProfile(this.meter, PROBE_GEOMETRY, centerIndex, this.header.offsetHz);
-    const minRatio = Math.max(MIN_PULSE_RATIO, MIN_PULSE_SCORE / scorePerRatio);
-    if (ratios.some((ratio) => ratio >= minRatio)) this.lastSyncIndex = Math.max(this.lastSyncIndex, centerIndex);
-    this.probedEndIndex += PROBE_GEOMETRY.period;
+    const startIndex = this.probedEndIndex;
+    if (startIndex + PROBE_LENGTH > endIndex) return;
+    this.probedEndIndex += PROBE_LENGTH;
+    if (probeSyncPulse(this.meter, startIndex, this.header.offsetHz)) {
+      this.lastSyncIndex = Math.max(this.lastSyncIndex, startIndex + PROBE_LENGTH / 2);
+    }
   }
 }

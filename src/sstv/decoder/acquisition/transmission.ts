@@ -7,17 +7,20 @@ import { LineTracker } from '../tracking/LineTracker';
 import { getSyncGeometry, type SyncTrain } from '../tracking/syncTrain';
 import { BIT_LENGTH, type Header } from './readHeader';
 
-/** A second station's header is judged on its first lines, so that a later fade does not hand over the picture. */
-const TAKEOVER_LINE_COUNT = 16;
-/** A restart on the same line timing has the very same pulses, so after a clear header about equal is enough. */
-const CLEAR_HEADER_STRENGTH_FACTOR = 0.95;
-const NOISY_HEADER_STRENGTH_FACTOR = 1.3;
-/** After this long without signal, a picture yields to a transmission of at least half its strength. */
+/** Two stations are compared after this much overlap: enough to outlast a short fade, and too early for later ones. */
+const MIN_OVERLAP = 5 * BASEBAND_RATE;
+const MAX_OVERLAP = 8 * BASEBAND_RATE;
+/** The margin, 0.6 dB, by which the second station must be the stronger. */
+const STRONGER_FACTOR = 1.15;
+/** A restarted transmission whose pulses are this close to the open picture's cannot be told from them. */
+const RESTART_TIMING_ERROR = 3 * SAMPLES_PER_MS;
+/** A noisy header that this many lines have not confirmed was a false one. */
+const MAX_UNCONFIRMED_LINE_COUNT = 32;
+/** A lost picture yields to a transmission of at least half its strength: at once to a new header, else after this gap. */
 const SHORT_GAP_S = 5;
 const COMPARABLE_STRENGTH_FACTOR = 0.5;
 /** After this long, it yields to any. */
 const LONG_GAP_S = 35;
-const RECENT_STRENGTH_LENGTH = 5 * BASEBAND_RATE;
 
 export interface Transmission {
   tracker: LineTracker;
@@ -51,18 +54,34 @@ export function canStart(candidate: Transmission): boolean {
   return hasLineSync(candidate) || (candidate.header?.isClear === true && !candidate.tracker.presence.isLost);
 }
 
+export function isObsolete({ tracker }: Transmission): boolean {
+  return tracker.isFinished || (!tracker.presence.isConfirmed && tracker.pulses.length > MAX_UNCONFIRMED_LINE_COUNT);
+}
+
+function isStronger(second: LineTracker, first: LineTracker): boolean {
+  const startIndex = second.getLineStartIndex(0);
+  const overlap = second.signalEndIndex - startIndex;
+  const isStrongerSince = (index: number) =>
+    second.measureStrength(index) > STRONGER_FACTOR * first.measureStrength(index);
+  return (
+    overlap >= MIN_OVERLAP && overlap <= MAX_OVERLAP && [startIndex, startIndex + overlap / 2].every(isStrongerSince)
+  );
+}
+
+/** Returns whether `candidate` is a new picture on the very pulses that `current` follows. */
+export function isRestart({ tracker, header }: Transmission, current: LineTracker): boolean {
+  const isSameTiming = Math.abs(current.computeTimingError(tracker.model.getTrain(0))) < RESTART_TIMING_ERROR;
+  return isSameTiming && header !== null && header.toneRatio >= COMPARABLE_STRENGTH_FACTOR * tracker.measureStrength();
+}
+
 /** Returns whether `candidate` may end the picture that `current` tracks. */
 export function canTakeOver(candidate: Transmission, current: LineTracker): boolean {
-  if (!hasLineSync(candidate)) return false;
   const { tracker, header } = candidate;
-  if (header && tracker.pulses.length <= TAKEOVER_LINE_COUNT) {
-    const factor = header.isClear ? CLEAR_HEADER_STRENGTH_FACTOR : NOISY_HEADER_STRENGTH_FACTOR;
-    const startIndex = tracker.getLineStartIndex(0);
-    const hasOverlap = current.getLineStartIndex(current.pulses.length - 2) >= startIndex;
-    return hasOverlap && tracker.measureStrength() > factor * current.measureStrength(startIndex);
-  }
-  if (!current.presence.isLost || current.gapS < SHORT_GAP_S) return false;
-  const strength = tracker.measureStrength(tracker.signalEndIndex - RECENT_STRENGTH_LENGTH);
+  if (!hasLineSync(candidate)) return false;
+  if (isRestart(candidate, current)) return true;
+  if (!current.presence.isLost) return header !== null && isStronger(tracker, current);
+  const isNewHeader = header !== null && tracker.getLineStartIndex(0) >= current.signalEndIndex;
   const lostStrength = current.measureStrength(-Infinity, current.signalEndIndex);
-  return current.gapS >= LONG_GAP_S || strength >= COMPARABLE_STRENGTH_FACTOR * lostStrength;
+  const isComparable = tracker.measureStrength() >= COMPARABLE_STRENGTH_FACTOR * lostStrength;
+  return isComparable ? isNewHeader || current.gapS >= SHORT_GAP_S : current.gapS >= LONG_GAP_S;
 }

@@ -17,6 +17,7 @@ import {
   type SyncProfile,
 } from '../tracking/syncProfile';
 import { getEdgeIndex, getPulseInterior, MAX_CLOCK_ERROR, type SyncTrain } from '../tracking/syncTrain';
+import { PROBE_LENGTH, probeSyncPulse } from './probeSyncPulse';
 
 export const VERIFIED_LINE_COUNT = 12;
 const LINES = createRange(0, VERIFIED_LINE_COUNT);
@@ -93,10 +94,16 @@ function hasOneShortPulse({ geometry }: SyncTrain, shape: number[]): boolean {
   return isHigh[shape.length >> 1] && width <= MAX_WIDTH_PER_PULSE * geometry.pulseLength + WIDTH_TOLERANCE;
 }
 
-/** Fails for a sweep, and for a black stripe of a picture whose sync is lower. */
+/** Fails for a sweep, and for a dark stripe in a picture of any mode: both have pulses at a lower frequency. */
 function isLowestTone(meter: ToneMeter, train: SyncTrain, shape: number[]): boolean {
   const lowerTrain = { ...train, offsetHz: train.offsetHz - (BLACK_HZ - SYNC_HZ) };
-  return Math.max(...averageProfiles(measureProfiles(meter, lowerTrain))) < SECOND_PULSE_FRACTION * Math.max(...shape);
+  const lowerShape = averageProfiles(measureProfiles(meter, lowerTrain));
+  if (Math.max(...lowerShape) >= SECOND_PULSE_FRACTION * Math.max(...shape)) return false;
+  const probes = createRange(0, Math.floor(((VERIFIED_LINE_COUNT - 1) * train.period) / PROBE_LENGTH));
+  const hits = probes.filter((probe) =>
+    probeSyncPulse(meter, train.edgeIndex + probe * PROBE_LENGTH, lowerTrain.offsetHz),
+  );
+  return hits.length <= probes.length / 2;
 }
 
 /** Returns the fraction of the power between the pulses that is in the video band. */

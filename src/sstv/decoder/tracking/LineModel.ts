@@ -9,8 +9,9 @@ import { TrendFit, type TrendOptions } from './TrendFit';
 /** In baseband samples. */
 const TIMING_OPTIONS: TrendOptions = {
   minDeviation: 0.01 * SAMPLES_PER_MS,
-  typicalSlope: 0.5 * SAMPLES_PER_MS,
-  slopeSignificance: 1,
+  slopeUncertainty: 0.3 * SAMPLES_PER_MS,
+  slopeSignificance: 1.5,
+  minDrift: 0,
   minStep: 1.2 * SAMPLES_PER_MS,
   minWander: 0.05 * SAMPLES_PER_MS,
 };
@@ -18,9 +19,10 @@ const TIMING_OPTIONS: TrendOptions = {
 /** In Hz. Most signals do not drift, and echo makes a pulse's apparent frequency depend on the picture. */
 const TUNING_OPTIONS: TrendOptions = {
   minDeviation: 1,
-  typicalSlope: 0.5,
+  slopeUncertainty: 0.5,
   slopeSignificance: 4,
-  minStep: 25,
+  minDrift: 18,
+  minStep: 35,
   minWander: 6,
 };
 

@@ -13,7 +13,7 @@ import { measurePulse, type Pulse } from './measurePulse';
 import { assessSignalPresence } from './signalPresence';
 import { measureSyncProfile, type SyncProfile } from './syncProfile';
 import { computeEdgeError, type SyncGeometry, type SyncTrain } from './syncTrain';
-import { findTimingStep } from './timingStep';
+import { findBeatSlip, findTimingStep } from './timingStep';
 
 /** Transmitters omit a 20 ms starting sync, or send the first pulse up to 60 ms late. */
 const FIRST_PULSE_SHIFTS: ShiftRange = { min: -30 * SAMPLES_PER_MS, max: 70 * SAMPLES_PER_MS };
@@ -26,6 +26,8 @@ const STEP_SEARCH_LINE_COUNT = 12;
 const SAME_TIMING_SHIFT = 12 * SAMPLES_PER_MS;
 /** Dropped audio moves the pulses at once. After a longer gap, other timing may be another transmission. */
 const MAX_STEP_GAP_S = 4;
+/** A train found by its line timing is more exact than a fit to fewer lines than this. */
+const MIN_REFIT_LINE_COUNT = 6;
 /** Bounds the work of one decoder step after a late lock. */
 const MAX_LINES_PER_STEP = 6;
 
@@ -60,7 +62,7 @@ export class LineTracker {
   }
 
   get gapS(): number {
-    return (this.meter.history.endIndex - this.signalEndIndex) / BASEBAND_RATE;
+    return ((this.pulses.length - this.presence.hasSignal.length) * this.geometry.period) / BASEBAND_RATE;
   }
 
   getLineStartIndex(lineIndex: number): number {
@@ -84,10 +86,19 @@ export class LineTracker {
     return count > 0;
   }
 
-  /** Returns whether the pulses of `train` can be a continuation of this transmission. */
+  /** Returns how much later than this tracker's pulses those of `train` come. It is infinite for another mode. */
+  computeTimingError(train: SyncTrain): number {
+    if (train.geometry !== this.geometry) return Infinity;
+    return computeEdgeError(this.model.getTrain(this.pulses.length), train.edgeIndex);
+  }
+
+  /** Returns whether `train` continues this transmission. A header tells how long that lasts, whatever the timing. */
   matchesTrain(train: SyncTrain): boolean {
-    const error = computeEdgeError(this.model.getTrain(this.pulses.length), train.edgeIndex);
-    return train.geometry === this.geometry && Math.abs(error) <= this.getMaxShift();
+    const isContiguous = train.edgeIndex - this.signalEndIndex < MAX_STEP_GAP_S * BASEBAND_RATE;
+    const allowsStep = !this.hasCompetitor && (this.hasHeader || isContiguous);
+    return (
+      train.geometry === this.geometry && (allowsStep || Math.abs(this.computeTimingError(train)) <= SAME_TIMING_SHIFT)
+    );
   }
 
   /** Continues on `train`, whose pulses the tracker missed because the tuning or the period was too far off. */
@@ -137,10 +148,14 @@ export class LineTracker {
       this.model.reset(alignTrain(this.initialTrain, [...this.profiles.values()], FIRST_PULSE_SHIFTS));
       this.remeasureLines(0, Infinity);
     }
-    const latestLines = [...this.profiles]
-      .slice(-STEP_SEARCH_LINE_COUNT)
-      .map(([lineIndex, profile]) => ({ profile, edgeIndex: this.model.getEdgeIndex(lineIndex) }));
-    const step = findTimingStep(latestLines, this.getMaxShift());
+    const latestLines = [...this.profiles].map(([lineIndex, profile]) => ({
+      profile,
+      edgeIndex: this.model.getEdgeIndex(lineIndex),
+    }));
+    const maxShift = !this.hasCompetitor && this.gapS < MAX_STEP_GAP_S ? Infinity : SAME_TIMING_SHIFT;
+    const step =
+      findTimingStep(latestLines.slice(-STEP_SEARCH_LINE_COUNT), maxShift, this.presence.recentScore) ??
+      findBeatSlip(latestLines);
     if (step) this.applyStep(this.pulses.length - step.lineCount, step.shift, Infinity);
 
     const wrongLine = findParityError(this.parityMismatches);
@@ -159,14 +174,9 @@ export class LineTracker {
     this.remeasureLines(firstLine, endIndex);
   }
 
-  /** A header tells how long its transmission lasts, so until then pulses of its mode and tuning belong to it. */
-  private getMaxShift(): number {
-    const isAnyShiftAllowed = !this.hasCompetitor && (this.hasHeader || this.gapS < MAX_STEP_GAP_S);
-    return isAnyShiftAllowed ? Infinity : SAME_TIMING_SHIFT;
-  }
-
   private refit(): void {
     this.presence = assessSignalPresence(this.pulses.map((pulse) => pulse.score));
-    this.model.fit(this.pulses, this.presence.hasSignal);
+    if (this.hasHeader || this.pulses.length >= MIN_REFIT_LINE_COUNT)
+      this.model.fit(this.pulses, this.presence.hasSignal);
   }
 }

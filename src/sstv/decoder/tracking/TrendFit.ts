@@ -3,7 +3,7 @@
  * The model is a straight line with steps, plus slow wander. The slope, a step and the wander each enter the result
  * only as far as they stand out of the measurement noise, so a steady signal is averaged over the whole picture.
  */
-import { computeMedian } from '../../dsp/listMath';
+import { computeMedian, computeSum } from '../../dsp/listMath';
 
 /** Converts the median absolute value of Gaussian noise to its standard deviation. */
 const DEVIATION_PER_MEDIAN = 1.48;
@@ -18,10 +18,11 @@ const WANDER_RADIUS = 6;
 export interface TrendOptions {
   /** The precision of the best measurements. */
   minDeviation: number;
-  /** The largest common slope per line. It restrains the slope while there are few lines. */
-  typicalSlope: number;
-  /** A slope within this many standard errors of zero is treated as zero. */
+  /** The uncertainty per line of the slope given to `reset`. It restrains the slope while there are few lines. */
+  slopeUncertainty: number;
+  /** A slope is treated as zero within this many standard errors of zero, and below `minDrift` over all lines. */
   slopeSignificance: number;
+  minDrift: number;
   minStep: number;
   /** The root mean square below which wander is ignored. */
   minWander: number;
@@ -37,6 +38,7 @@ export class TrendFit {
   slope = 0;
   /** The standard deviation of one measurement. */
   deviation = 0;
+  private initialSlope = 0;
   private segments: Segment[] = [];
   private wander: number[] = [];
 
@@ -45,6 +47,7 @@ export class TrendFit {
   /** Forgets all steps, and sets the line from which the next `update` iterates. */
   reset(intercept: number, slope: number): void {
     this.slope = slope;
+    this.initialSlope = slope;
     this.segments = [{ firstLine: 0, intercept }];
     this.wander = [];
   }
@@ -109,11 +112,14 @@ export class TrendFit {
     const moments = this.segments.map(({ firstLine }, index) =>
       computeMoments(values, weights, firstLine, this.segments[index + 1]?.firstLine ?? values.length),
     );
-    const { typicalSlope, slopeSignificance } = this.options;
-    const lineVariation = moments.reduce((sum, moment) => sum + moment.lineVariation, (spread / typicalSlope) ** 2);
-    const slope = moments.reduce((sum, moment) => sum + moment.covariation, 0) / lineVariation;
-    const insignificantSquare = (slopeSignificance * spread) ** 2 / lineVariation;
-    this.slope = slope * Math.max(0, 1 - insignificantSquare / slope ** 2);
+    const { slopeUncertainty, slopeSignificance, minDrift } = this.options;
+    const priorWeight = (spread / slopeUncertainty) ** 2;
+    const lineVariation = priorWeight + computeSum(moments.map((moment) => moment.lineVariation));
+    const slope =
+      (priorWeight * this.initialSlope + computeSum(moments.map((moment) => moment.covariation))) / lineVariation;
+    const minSlope = Math.max((slopeSignificance * spread) / Math.sqrt(lineVariation), minDrift / values.length);
+    // The fourth power makes the threshold soft, and leaves a significant slope nearly whole.
+    this.slope = slope * Math.max(0, 1 - (minSlope / slope) ** 4);
     moments.forEach(({ weight, meanLine, meanValue }, index) => {
       if (weight > 0) this.segments[index].intercept = meanValue - this.slope * meanLine;
     });

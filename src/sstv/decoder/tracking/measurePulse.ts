@@ -9,6 +9,8 @@ import { getPulseInterior, type SyncGeometry } from './syncTrain';
 const SEARCH_RADIUS = 4 * SAMPLES_PER_MS;
 /** Below this tone ratio (about 1 dB SNR) the matched filter's peak is noisier than the prediction. */
 const MIN_PEAK_RATIO = 0.55;
+/** The peak's least gain over the prediction. The first pulse has a plateau, because the stop bit precedes it. */
+const MIN_PEAK_GAIN = 1.12;
 
 export interface Pulse {
   edgeIndex: number;
@@ -26,8 +28,8 @@ function findPeakEdge(profile: SyncProfile, predictedEdgeIndex: number): number 
       peakEdgeIndex = predictedEdgeIndex + shift;
     }
   }
-  const isDistinct = Math.abs(peakEdgeIndex - predictedEdgeIndex) > 1.5 * SLIDING_HOP;
-  return isDistinct && getRatio(profile, peakEdgeIndex) >= MIN_PEAK_RATIO ? peakEdgeIndex : predictedEdgeIndex;
+  const minRatio = Math.max(MIN_PEAK_RATIO, MIN_PEAK_GAIN * getRatio(profile, predictedEdgeIndex));
+  return getRatio(profile, peakEdgeIndex) >= minRatio ? peakEdgeIndex : predictedEdgeIndex;
 }
 
 export function measurePulse(

@@ -18,6 +18,8 @@ export interface SignalPresence {
   isLost: boolean;
   /** True once the pulses have established a sync train. */
   isConfirmed: boolean;
+  /** The typical score of the last lines with signal. */
+  recentScore: number;
 }
 
 export function assessSignalPresence(scores: number[]): SignalPresence {
@@ -52,5 +54,5 @@ export function assessSignalPresence(scores: number[]): SignalPresence {
       runStart = line + 1;
     }
   });
-  return { hasSignal, isLost, isConfirmed };
+  return { hasSignal, isLost, isConfirmed, recentScore };
 }

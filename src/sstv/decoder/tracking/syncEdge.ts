@@ -9,7 +9,7 @@ import type { ToneMeter } from '../ToneMeter';
 import type { SyncGeometry } from './syncTrain';
 
 /** The two phases coincide once per beat, which is 3.3 ms. */
-const BEAT_LENGTH = BASEBAND_RATE / (BLACK_HZ - SYNC_HZ);
+export const BEAT_LENGTH = BASEBAND_RATE / (BLACK_HZ - SYNC_HZ);
 const RADIANS_PER_SAMPLE = (2 * Math.PI) / BEAT_LENGTH;
 /** Only the end of a long pulse is used, because a tuning error biases the edge in proportion to the length. */
 const MAX_SYNC_LENGTH = 4.5 * SAMPLES_PER_MS;

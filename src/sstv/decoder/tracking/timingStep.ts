@@ -1,9 +1,18 @@
 /** Detects that the sync pulses have moved, as they do after dropped or inserted audio. */
+
 import { SLIDING_HOP } from '../ToneMeter';
+import { BEAT_LENGTH } from './syncEdge';
 import { computeEvidence, getScore, PULSE_SCORE, type SyncProfile, TRAIN_EVIDENCE } from './syncProfile';
 
 /** Pulses elsewhere count only where they are this much stronger than at the predicted position. */
 const MIN_SCORE_RATIO = 1.4;
+/** A step does not weaken the pulses, so they must keep this fraction of their score. */
+const MIN_RETAINED_FRACTION = 0.35;
+/** A slip shows as a small gain of score over many lines. */
+const MIN_SLIP_LINE_COUNT = 8;
+const MIN_SLIP_SCORE_RATIO = 1.12;
+const MIN_SLIP_EXCESS = 8;
+const MAX_SLIP_LINE_EXCESS = 2;
 
 export interface PredictedLine {
   profile: SyncProfile;
@@ -18,10 +27,10 @@ export interface TimingStep {
 }
 
 /** Tests every shift of up to `maxShift` samples on the latest `lines`, and returns the one with the most evidence. */
-export function findTimingStep(lines: PredictedLine[], maxShift: number): TimingStep | null {
+export function findTimingStep(lines: PredictedLine[], maxShift: number, recentScore: number): TimingStep | null {
   const newestFirst = [...lines].reverse();
   const thresholds = newestFirst.map(({ profile, edgeIndex }) =>
-    Math.max(PULSE_SCORE, MIN_SCORE_RATIO * getScore(profile, edgeIndex)),
+    Math.max(PULSE_SCORE, MIN_RETAINED_FRACTION * recentScore, MIN_SCORE_RATIO * getScore(profile, edgeIndex)),
   );
   let bestStep: TimingStep | null = null;
   let bestExcess = 0;
@@ -41,6 +50,22 @@ export function findTimingStep(lines: PredictedLine[], maxShift: number): Timing
     }
   }
   return bestStep;
+}
+
+/** Detects that a weak signal's edges are being measured one beat off, which their phases cannot reveal. */
+export function findBeatSlip(lines: PredictedLine[]): TimingStep | null {
+  for (const shift of [-BEAT_LENGTH, BEAT_LENGTH]) {
+    let excess = 0;
+    let best = { excess: MIN_SLIP_EXCESS, lineCount: 0 };
+    for (let lineCount = 1; lineCount <= lines.length; lineCount++) {
+      const { profile, edgeIndex } = lines[lines.length - lineCount];
+      const threshold = Math.max(PULSE_SCORE, MIN_SLIP_SCORE_RATIO * getScore(profile, edgeIndex));
+      excess += Math.min(getScore(profile, edgeIndex + shift) - threshold, MAX_SLIP_LINE_EXCESS);
+      if (excess > best.excess) best = { excess, lineCount };
+    }
+    if (best.lineCount >= MIN_SLIP_LINE_COUNT) return { shift, lineCount: best.lineCount };
+  }
+  return null;
 }
 
 function listPulseShifts({ profile, edgeIndex }: PredictedLine, minScore: number): number[] {
