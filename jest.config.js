@@ -1,5 +1,12 @@
 const CODEC_DIRECTORIES = ['src/sstv', 'scripts', 'test/signals'].map((directory) => `<rootDir>/${directory}/`);
 const UNTRANSPILED_PACKAGES = ['@?react-native', '@?expo', 'standard-navigation', '@shopify', '@gorhom'];
+const ESBUILD_PACKAGES = [
+  '@shopify',
+  '@gorhom',
+  '@expo/vector-icons',
+  'expo-router',
+  'react-native-(gesture-handler|reanimated|safe-area-context|screens|svg|worklets)',
+];
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -16,6 +23,9 @@ const appConfig = {
     '<rootDir>/test/setup/libraryMocks.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/guards.js'],
+  transform: {
+    [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.(js|tsx?)$`]: '<rootDir>/test/setup/esbuildTransformer.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

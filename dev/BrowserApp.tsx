@@ -4,6 +4,7 @@ import { AppRoot } from '@/AppRoot';
 
 import { createBrowserServices } from './browserServices';
 import { PhoneFrame } from './PhoneFrame';
+import './transmit/textInputPolyfill';
 
 const MAX_PHONE_WIDTH = 600;
 

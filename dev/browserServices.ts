@@ -13,11 +13,7 @@ import { BrowserPhotoPicker } from './transmit/BrowserPhotoPicker';
 const LOW_VOLUME_SCENARIO = 'low-volume';
 
 /** The values of the `scenario` query parameter. */
-export const SCENARIO_NAMES = [
-  ...Object.keys(RECEIVE_SCENARIOS),
-  ...Object.keys(STORAGE_SCENARIOS),
-  LOW_VOLUME_SCENARIO,
-];
+export const SCENARIO_NAMES = [...Object.keys(RECEIVE_SCENARIOS), ...STORAGE_SCENARIOS, LOW_VOLUME_SCENARIO];
 
 /** Builds fakes of the hardware that a browser lacks. Each area uses its default unless `scenarioName` is its own. */
 export async function createBrowserServices(scenarioName: string | null): Promise<Services> {

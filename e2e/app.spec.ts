@@ -13,7 +13,8 @@ test('shows the notice only until it is accepted', async ({ page, app }) => {
 });
 
 test('leads from an unknown link back to Receive', async ({ page, app }) => {
-  await app.open({ path: '/unknown' });
+  await app.open();
+  await app.navigate('/unknown');
   await app.takeScreenshot('not-found');
 
   await app.tapButton('Go to Receive');

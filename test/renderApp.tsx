@@ -5,6 +5,7 @@ import { openStorage } from '@/services/storage/openStorage';
 import type { Settings } from '@/services/storage/settings';
 
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { FakeSqlDatabase } from './fakes/FakeSqlDatabase';
 import { advanceTime } from './interactions';
 
 interface RenderAppOptions {
@@ -15,6 +16,8 @@ interface RenderAppOptions {
 
 /** Launches the real routes on `services` as they are, and switches to fake timers. */
 export async function launchApp(services: FakeServices, initialUrl = '/'): Promise<void> {
+  // sql.js compiles its WebAssembly in real time, which fake timers would not wait for.
+  await FakeSqlDatabase.open();
   renderRouter('./src/app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

@@ -27,11 +27,10 @@ export function renderComponent(element: ReactElement) {
         <HapticsProvider>
           <ToastProvider>
             <ConfirmProvider>
-              <SheetHost>
+              <SheetHost overlay={<Toast bottomOffset={0} />}>
                 {children}
                 <ConfirmSheet />
               </SheetHost>
-              <Toast bottomOffset={0} />
             </ConfirmProvider>
           </ToastProvider>
         </HapticsProvider>

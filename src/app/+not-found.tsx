@@ -7,12 +7,8 @@ import { APP_NAME } from '@/constants/app';
 
 export default function NotFoundScreen() {
   return (
-    <Screen hasBottomInset footer={<Button label="Go to Receive" onPress={() => router.replace('/')} />}>
-      <CanvasMessage
-        icon="help"
-        title="Screen not found"
-        description={`This link does not lead anywhere in ${APP_NAME}.`}
-      />
+    <Screen hasBottomInset footer={<Button label="Go to Receive" onPress={() => router.dismissTo('/')} />}>
+      <CanvasMessage icon="help" title="Screen not found" description={`${APP_NAME} cannot open this link.`} />
     </Screen>
   );
 }

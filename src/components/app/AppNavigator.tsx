@@ -1,13 +1,12 @@
-import { DarkTheme, Stack, ThemeProvider, useSegments } from 'expo-router';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SheetHost } from '@/components/ui/SheetHost';
-import { Toast } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
 import { useSettings } from '@/context/SettingsContext';
-import { useTabBarHeight } from '@/hooks/useTabBarHeight';
+
+import { AppToast } from './AppToast';
 
 const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
@@ -15,17 +14,15 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 export function AppNavigator() {
   const { noticeAccepted } = useSettings().settings;
   const animation = useReducedMotion() ? 'fade' : 'default';
-  const hasTabBar = useSegments()[0] === '(tabs)';
-  const tabBarHeight = useTabBarHeight();
-  const insets = useSafeAreaInsets();
 
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <SheetHost>
+      <SheetHost overlay={<AppToast />}>
         <Stack screenOptions={{ headerShown: false, animation }}>
           <Stack.Protected guard={noticeAccepted}>
             <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
             <Stack.Screen name="session/[id]" />
+            <Stack.Screen name="+not-found" />
           </Stack.Protected>
           <Stack.Protected guard={!noticeAccepted}>
             <Stack.Screen name="notice" />
@@ -33,7 +30,6 @@ export function AppNavigator() {
         </Stack>
         <ConfirmSheet />
       </SheetHost>
-      <Toast bottomOffset={hasTabBar ? tabBarHeight : insets.bottom} />
     </ThemeProvider>
   );
 }

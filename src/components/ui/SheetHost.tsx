@@ -1,37 +1,51 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useEffect, useState, type Dispatch, type PropsWithChildren, type SetStateAction } from 'react';
+import { createContext, useEffect, useMemo, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-const ModalCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+interface OpenSheet {
+  isModal: boolean;
+}
 
-/** Draws every sheet above `children`, tab bar included. Sheet content sees only the contexts above this host. */
-export function SheetHost({ children }: PropsWithChildren) {
-  const [modalCount, setModalCount] = useState(0);
+interface SheetRegistry {
+  openSheets: OpenSheet[];
+  setOpenSheets: Dispatch<SetStateAction<OpenSheet[]>>;
+}
+
+const SheetRegistryContext = createContext<SheetRegistry | null>(null);
+
+/** Draws every sheet above `children` and below `overlay`. Sheet content sees only the contexts above this host. */
+export function SheetHost({ overlay, children }: { overlay: ReactNode; children: ReactNode }) {
+  const [openSheets, setOpenSheets] = useState<OpenSheet[]>([]);
+  const registry = useMemo(() => ({ openSheets, setOpenSheets }), [openSheets]);
   return (
-    <ModalCountContext value={setModalCount}>
-      <View collapsable={false} style={styles.fill}>
-        <PortalProvider>
-          <View collapsable={false} aria-hidden={modalCount > 0} style={styles.fill}>
-            {children}
-          </View>
-        </PortalProvider>
-      </View>
-    </ModalCountContext>
+    <SheetRegistryContext value={registry}>
+      <PortalProvider>
+        <View collapsable={false} aria-hidden={openSheets.some((sheet) => sheet.isModal)} style={styles.screens}>
+          {children}
+        </View>
+      </PortalProvider>
+      {overlay}
+    </SheetRegistryContext>
   );
 }
 
-/** While `isActive`, hides the screens below the sheets from screen readers. */
-export function useModalAccessibility(isActive: boolean): void {
-  const setModalCount = useRequiredContext(ModalCountContext, 'SheetHost');
+/** Lists a sheet with the host while it is open, so that a modal one hides the screens from screen readers. */
+export function useSheetRegistration({ isOpen, isModal }: { isOpen: boolean; isModal: boolean }): void {
+  const { setOpenSheets } = useRequiredContext(SheetRegistryContext, 'SheetHost');
   useEffect(() => {
-    if (!isActive) return;
-    setModalCount((count) => count + 1);
-    return () => setModalCount((count) => count - 1);
-  }, [isActive, setModalCount]);
+    if (!isOpen) return;
+    const sheet = { isModal };
+    setOpenSheets((sheets) => [...sheets, sheet]);
+    return () => setOpenSheets((sheets) => sheets.filter((otherSheet) => otherSheet !== sheet));
+  }, [isOpen, isModal, setOpenSheets]);
+}
+
+export function useHasOpenSheet(): boolean {
+  return useRequiredContext(SheetRegistryContext, 'SheetHost').openSheets.length > 0;
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  screens: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { colors, durationsMs, radius, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { FadeView } from './FadeView';
 import { IconButton } from './IconButton';
-import { useModalAccessibility } from './SheetHost';
+import { useSheetRegistration } from './SheetHost';
 
 const HANDLE_HEIGHT = 20;
 const ENTER_ANIMATION = { duration: durationsMs.sheetEnter, easing: Easing.out(Easing.cubic) };
@@ -52,7 +52,7 @@ export function SheetPanel({
   const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight);
   // Under Reduce Motion the library skips the slide, so the sheet fades instead.
   const Overlay = useReducedMotion() ? FadeView : View;
-  useModalAccessibility(isOpen && isModal);
+  useSheetRegistration({ isOpen, isModal });
 
   useEffect(() => {
     if (isOpen) {
