@@ -1,50 +1,55 @@
 /**
- * In-place complex FFT for sizes that are powers of 2. It uses radix-4 butterflies, which need half the typed array
- * accesses of radix 2; those accesses dominate the cost in an interpreter.
+ * In-place complex FFT for sizes that are powers of 2. Typed array accesses dominate the cost in an interpreter, so it
+ * makes few passes over the data: one of radix 8 that also reorders it, then radix 4, and radix 2 only for a remainder.
  */
+import { createComplexSignal, type ComplexSignal } from './complexSignal';
+import { applyRadix8Stage } from './radix8Stage';
+
+const MIN_SIZE = 8;
+
 export class Fft {
+  private readonly sampleCount: number;
   private readonly cosines: Float64Array;
   private readonly sines: Float64Array;
-  /** Pairs of indices that the bit-reversal permutation exchanges. */
-  private readonly swapIndices: Uint32Array;
-  private readonly hasRadix2Stage: boolean;
+  private readonly firstIndices: Uint32Array;
+  private readonly input: ComplexSignal;
 
-  constructor(readonly size: number) {
-    const bitCount = Math.round(Math.log2(size));
-    if (size < 2 || 2 ** bitCount !== size) {
-      throw new RangeError(`FFT size must be a power of 2 and at least 2, but is ${size}`);
+  /** Each call transforms `frameCount` consecutive frames of `size` samples. */
+  constructor(
+    readonly size: number,
+    frameCount = 1,
+  ) {
+    if (size < MIN_SIZE || 2 ** Math.round(Math.log2(size)) !== size) {
+      throw new RangeError(`FFT size must be a power of 2 and at least ${MIN_SIZE}, but is ${size}`);
     }
-    this.cosines = Float64Array.from({ length: size }, (_, index) => Math.cos((2 * Math.PI * index) / size));
-    this.sines = Float64Array.from({ length: size }, (_, index) => -Math.sin((2 * Math.PI * index) / size));
-    this.swapIndices = listBitReversalSwaps(size);
-    this.hasRadix2Stage = bitCount % 2 === 1;
+    const angles = new Float64Array(size / 2).map((_, index) => (-2 * Math.PI * index) / size);
+    this.sampleCount = size * frameCount;
+    this.cosines = angles.map(Math.cos);
+    this.sines = angles.map(Math.sin);
+    this.firstIndices = listFirstIndices(size, frameCount);
+    this.input = createComplexSignal(this.sampleCount);
   }
 
   /** Replaces the samples with their spectrum, unscaled. */
   forward(real: Float32Array, imag: Float32Array): void {
-    swapSamples(real, imag, this.swapIndices);
-    if (this.hasRadix2Stage) {
-      applyRadix2Stage(real, imag, this.size);
-    }
-    for (let span = this.hasRadix2Stage ? 2 : 1; span < this.size; span *= 4) {
-      this.applyRadix4Stage(real, imag, span);
-    }
+    const { size, input } = this;
+    input.real.set(real);
+    input.imag.set(imag);
+    applyRadix8Stage(input, this.firstIndices, size / MIN_SIZE, { real, imag });
+    let span = MIN_SIZE;
+    for (; 4 * span <= size; span *= 4) this.applyRadix4Stage(real, imag, span);
+    if (span < size) this.applyRadix2Stage(real, imag);
   }
 
-  /** Inverts `forward`, which includes a division by `size`. */
-  inverse(real: Float32Array, imag: Float32Array): void {
+  /** Replaces a spectrum with its samples, multiplied by `size`. Callers fold the division into a gain of their own. */
+  inverseUnscaled(real: Float32Array, imag: Float32Array): void {
     // Exchanging the two parts conjugates the transform.
     this.forward(imag, real);
-    const size = this.size;
-    for (let index = 0; index < size; index++) {
-      real[index] /= size;
-      imag[index] /= size;
-    }
   }
 
   /** Merges each four adjacent transforms of length `span`, which are in bit-reversed order, into one. */
   private applyRadix4Stage(real: Float32Array, imag: Float32Array, span: number): void {
-    const { size, cosines, sines } = this;
+    const { size, sampleCount, cosines, sines } = this;
     const stride = 4 * span;
     for (let bin = 0; bin < span; bin++) {
       const angleIndex = (bin * size) / stride;
@@ -54,7 +59,7 @@ export class Fft {
       const sin2 = sines[2 * angleIndex];
       const cos3 = cos1 * cos2 - sin1 * sin2;
       const sin3 = cos1 * sin2 + sin1 * cos2;
-      for (let index0 = bin; index0 < size; index0 += stride) {
+      for (let index0 = bin; index0 < sampleCount; index0 += stride) {
         const index1 = index0 + span;
         const index2 = index1 + span;
         const index3 = index2 + span;
@@ -93,42 +98,34 @@ export class Fft {
       }
     }
   }
-}
 
-function listBitReversalSwaps(size: number): Uint32Array {
-  const reversed = new Uint32Array(size);
-  const swapIndices: number[] = [];
-  for (let index = 1; index < size; index++) {
-    reversed[index] = (reversed[index >> 1] + (index & 1) * size) >> 1;
-    if (reversed[index] > index) {
-      swapIndices.push(index, reversed[index]);
+  /** Merges the two halves of each frame. */
+  private applyRadix2Stage(real: Float32Array, imag: Float32Array): void {
+    const { size, sampleCount, cosines, sines } = this;
+    const span = size / 2;
+    for (let bin = 0; bin < span; bin++) {
+      const cosine = cosines[bin];
+      const sine = sines[bin];
+      for (let even = bin, odd = bin + span; even < sampleCount; even += size, odd += size) {
+        const oddReal = real[odd] * cosine - imag[odd] * sine;
+        const oddImag = real[odd] * sine + imag[odd] * cosine;
+        real[odd] = real[even] - oddReal;
+        imag[odd] = imag[even] - oddImag;
+        real[even] += oddReal;
+        imag[even] += oddImag;
+      }
     }
   }
-  return Uint32Array.from(swapIndices);
 }
 
-function swapSamples(real: Float32Array, imag: Float32Array, swapIndices: Uint32Array): void {
-  for (let index = swapIndices.length - 2; index >= 0; index -= 2) {
-    const first = swapIndices[index];
-    const second = swapIndices[index + 1];
-    const firstReal = real[first];
-    const firstImag = imag[first];
-    real[first] = real[second];
-    imag[first] = imag[second];
-    real[second] = firstReal;
-    imag[second] = firstImag;
+/** Returns the index of the first input of each 8-point transform. Within a frame they are in bit-reversed order. */
+function listFirstIndices(size: number, frameCount: number): Uint32Array {
+  const countPerFrame = size / MIN_SIZE;
+  const indices = new Uint32Array(countPerFrame * frameCount);
+  for (let index = 1; index < countPerFrame; index++) {
+    indices[index] = (indices[index >> 1] + (index & 1) * countPerFrame) >> 1;
   }
-}
-
-function applyRadix2Stage(real: Float32Array, imag: Float32Array, size: number): void {
-  for (let even = 0, odd = 1; even < size; even += 2, odd += 2) {
-    const evenReal = real[even];
-    const evenImag = imag[even];
-    const oddReal = real[odd];
-    const oddImag = imag[odd];
-    real[even] = evenReal + oddReal;
-    imag[even] = evenImag + oddImag;
-    real[odd] = evenReal - oddReal;
-    imag[odd] = evenImag - oddImag;
-  }
+  for (let index = countPerFrame; index < indices.length; index++)
+    indices[index] = indices[index - countPerFrame] + size;
+  return indices;
 }

@@ -1,100 +1,108 @@
-/** Turns the baseband of tracked lines into pixels. */
-import { createRgbMatrix, STUDIO_RANGE, type RgbMatrix } from '../../color';
+/**
+ * Turns the baseband of tracked lines into pixels. Each line is shown at once as a cheap preview, and is replaced by
+ * its refined version when the lines below it have arrived. docs/picture-quality.md describes the stages.
+ */
 import type { ComplexRingBuffer } from '../../dsp/ComplexRingBuffer';
-import { getLineLayout, type Mode } from '../../modes';
-import { HZ_PER_LEVEL, MAX_LEVEL } from '../../tones';
-import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
+import type { Mode } from '../../modes';
 import type { LineEstimate } from '../lineEstimate';
+import { LineTable } from './LineTable';
+import { Canvas } from './painting/Canvas';
+import { previewScan } from './previewScan';
+import { Refiner } from './Refiner';
+import { listScans } from './scanLayout';
 
-const PLANE_INDICES = { red: 0, green: 1, blue: 2, y: 0, cb: 1, cr: 2 };
-const IDENTITY: RgbMatrix = [
-  [1, 0, 0, 0],
-  [0, 1, 0, 0],
-  [0, 0, 1, 0],
-];
+/** The work per step, in the cost units of `RefinementPass`. It is about four times what keeping up takes. */
+const STEP_BUDGET = 2500;
+const PREVIEW_COST_PER_PIXEL = 0.3;
+/** Rows per step that are painted again after a change of the colour range. */
+const REPAINTED_ROW_COUNT = 24;
 
 export class PictureRenderer {
+  /** Opaque RGBA. Rows that are not drawn are black. */
   readonly pixels: Uint8Array;
-  private readonly planes: Float32Array[];
-  private readonly pendingLines = new Map<number, LineEstimate>();
-  private lineCount = 0;
+  private readonly table: LineTable;
+  private readonly canvas: Canvas;
+  /** Created with the first line, whose position it needs. */
+  private refiner: Refiner | null = null;
+  private linesToPreview: number[] = [];
 
+  /** `baseband` is not corrected for tuning, and must hold each line until that line is refined. */
   constructor(
     private readonly mode: Mode,
     private readonly baseband: ComplexRingBuffer,
   ) {
-    this.pixels = new Uint8Array(mode.width * mode.height * 4);
-    this.planes = [0, 1, 2].map(() => new Float32Array(mode.width * mode.height).fill(128));
-    this.truncate(0);
+    this.table = new LineTable(mode);
+    this.canvas = new Canvas(this.table);
+    this.pixels = this.canvas.pixels;
   }
 
+  /** Rows drawn so far, from the top. */
   get rowCount(): number {
-    return this.lineCount * this.mode.rowsPerLine;
+    return this.canvas.rowCount;
   }
 
+  /** Refining the last line takes up to 0.3 s of baseband after its end, or a call to `finish`. */
   get hasPendingLines(): boolean {
-    return this.pendingLines.size > 0;
+    return this.linesToPreview.length > 0 || this.canvas.hasOutdatedRows || (this.refiner?.hasPendingWork ?? false);
   }
 
+  /** Adds the next line once its last sample is in the baseband, or replaces the estimate of an earlier line. */
   setLine(lineIndex: number, estimate: LineEstimate): void {
-    this.pendingLines.set(lineIndex, estimate);
+    const isNew = lineIndex >= this.table.lines.length;
+    const needsPreview = isNew || this.table.lines[lineIndex].hasSignal !== estimate.hasSignal;
+    this.table.setLine(lineIndex, estimate);
+    if (needsPreview) this.linesToPreview.push(lineIndex);
+    this.refiner ??= new Refiner(this.table, this.baseband, this.canvas);
+    if (isNew) this.refiner.addLine(lineIndex);
+    else this.refiner.redrawLine(lineIndex);
   }
 
+  /** Withdraws the lines from `lineCount` on. Their rows turn black, and they may be set again. */
   truncate(lineCount: number): void {
-    this.pendingLines.forEach((_, lineIndex) => lineIndex >= lineCount && this.pendingLines.delete(lineIndex));
-    this.lineCount = Math.min(this.lineCount, lineCount);
-    new Uint32Array(this.pixels.buffer).fill(0xff000000, this.rowCount * this.mode.width);
+    this.table.truncate(lineCount);
+    this.canvas.truncate(this.table.rowCount);
+    this.linesToPreview = this.linesToPreview.filter((lineIndex) => lineIndex < lineCount);
+    this.refiner?.handleTruncation();
   }
 
+  /** Does one step's share of the outstanding work. Returns whether pixels changed. */
   renderPending(): boolean {
-    const lines = Array.from(this.pendingLines).slice(0, 2);
-    lines.forEach(([lineIndex, estimate]) => this.renderLine(lineIndex, estimate));
-    return lines.length > 0;
+    const previewCost = this.previewLines(STEP_BUDGET);
+    this.refiner?.runJobs(STEP_BUDGET - previewCost, false);
+    return this.canvas.paint(REPAINTED_ROW_COUNT);
   }
 
+  /** Does all outstanding work. Samples that the baseband does not hold yet read as zero. */
   finish(): void {
-    this.pendingLines.forEach((estimate, lineIndex) => this.renderLine(lineIndex, estimate));
+    this.previewLines(Infinity);
+    this.refiner?.runJobs(Infinity, true);
+    this.canvas.paint(Infinity);
   }
 
-  private renderLine(lineIndex: number, estimate: LineEstimate): void {
-    const { width, rowsPerLine } = this.mode;
-    this.pendingLines.delete(lineIndex);
-    let start = estimate.startIndex;
-    for (const segment of getLineLayout(this.mode, lineIndex)) {
-      const length = segment.durationMs * SAMPLES_PER_MS * estimate.clockRatio;
-      if (segment.kind === 'scan') {
-        const first = Math.floor(start) - 2;
-        const real = new Float32Array(Math.ceil(length) + 6);
-        const imag = new Float32Array(real.length);
-        this.baseband.read(first, real.length, real, imag);
-        for (let column = 0; column < width; column++) {
-          const index = Math.floor(start + ((column + 0.5) * length) / width) - first;
-          const angle = Math.atan2(
-            imag[index + 1] * real[index] - real[index + 1] * imag[index],
-            real[index + 1] * real[index] + imag[index + 1] * imag[index],
-          );
-          const frequencyHz = estimate.hasSignal ? (angle * BASEBAND_RATE) / (2 * Math.PI) - estimate.offsetHz : 0;
-          for (let row = 0; row < segment.rowCount; row++) {
-            const pixelIndex = (lineIndex * rowsPerLine + segment.rowOffset + row) * width + column;
-            this.planes[PLANE_INDICES[segment.channel]][pixelIndex] = MAX_LEVEL / 2 + frequencyHz / HZ_PER_LEVEL;
-          }
-        }
-      }
-      start += length;
+  /** Returns the cost, which reaches `budget` if any line is left. */
+  private previewLines(budget: number): number {
+    const { mode, linesToPreview } = this;
+    let cost = 0;
+    let count = 0;
+    while (count < linesToPreview.length && cost < budget) {
+      this.previewLine(linesToPreview[count++]);
+      cost += PREVIEW_COST_PER_PIXEL * mode.width * mode.rowsPerLine;
     }
-    this.lineCount = Math.max(this.lineCount, lineIndex + 1);
-    const matrix = this.mode.colorSpace === 'GBR' ? IDENTITY : createRgbMatrix(STUDIO_RANGE);
-    const output = new Uint8ClampedArray(this.pixels.buffer);
-    const [first, second, third] = this.planes;
-    for (
-      let index = Math.max(0, lineIndex * rowsPerLine - 1) * width;
-      index < (lineIndex + 1) * rowsPerLine * width;
-      index++
-    ) {
-      matrix.forEach((weights, channel) => {
-        output[4 * index + channel] =
-          weights[0] * first[index] + weights[1] * second[index] + weights[2] * third[index] + weights[3];
-      });
+    linesToPreview.splice(0, count);
+    return cost;
+  }
+
+  private previewLine(lineIndex: number): void {
+    const { mode, canvas } = this;
+    const line = this.table.lines[lineIndex];
+    const endRow = (lineIndex + 1) * mode.rowsPerLine;
+    for (let rowIndex = endRow - mode.rowsPerLine; rowIndex < endRow; rowIndex++) canvas.startRow(rowIndex);
+    if (!line.hasSignal) return;
+    for (const scan of listScans(mode, lineIndex, line)) {
+      const levels = canvas.editRow(scan.firstRow, scan.planeIndex);
+      previewScan(this.baseband, scan, levels);
+      if (scan.rowCount > 1 && scan.firstRow + 1 < endRow)
+        canvas.editRow(scan.firstRow + 1, scan.planeIndex).set(levels);
     }
   }
 }

@@ -1,0 +1,109 @@
+/**
+ * Decides which refinement job runs next. New lines and redraws each have a pass of their own, so that a redraw neither
+ * delays the new lines nor evicts the rows that their stages have cached.
+ */
+import type { ComplexRingBuffer } from '../../dsp/ComplexRingBuffer';
+import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
+import { BLOCK_SIZE } from './conditioning/block';
+import { SignalConditioner } from './conditioning/SignalConditioner';
+import type { LineTable } from './LineTable';
+import type { Canvas } from './painting/Canvas';
+import { RefinementPass } from './RefinementPass';
+import { getLineEndIndex } from './scanLayout';
+
+/** In the cost units of `RefinementPass`; measured in Hermes. */
+const BLOCK_COST = 2 * BLOCK_SIZE;
+/** Conditioning starts this long before the first line, so that the stages adapt to the header first. */
+const LEAD_SAMPLE_COUNT = 3 * BLOCK_SIZE;
+/** Covers the lead, a slow clock and inserted audio. */
+const SPARE_SAMPLE_COUNT = 4 * BASEBAND_RATE;
+/** Demodulation reads fewer than this many samples beyond the end of a line. */
+const LINE_MARGIN = 48;
+/** When the next line is late by this many periods, the signal is lost and the last rows are refined without it. */
+const LATE_LINE_PERIOD_COUNT = 2;
+
+export class Refiner {
+  private readonly conditioner: SignalConditioner;
+  private readonly firstPass: RefinementPass;
+  private readonly redrawPass: RefinementPass;
+
+  /** `table` must hold the first line. */
+  constructor(
+    private readonly table: LineTable,
+    private readonly baseband: ComplexRingBuffer,
+    canvas: Canvas,
+  ) {
+    const startIndex = Math.round(table.lines[0].startIndex) - LEAD_SAMPLE_COUNT;
+    const capacity = Math.ceil(table.mode.durationMs * SAMPLES_PER_MS) + SPARE_SAMPLE_COUNT;
+    this.conditioner = new SignalConditioner(baseband, startIndex, capacity);
+    this.firstPass = new RefinementPass(table, this.conditioner, canvas);
+    this.redrawPass = new RefinementPass(table, this.conditioner, canvas);
+  }
+
+  get hasPendingWork(): boolean {
+    return this.firstPass.hasPendingWork || this.redrawPass.hasPendingWork;
+  }
+
+  addLine(lineIndex: number): void {
+    this.firstPass.addLine(lineIndex);
+  }
+
+  redrawLine(lineIndex: number): void {
+    if (lineIndex < this.firstPass.nextLine) this.redrawPass.addLine(lineIndex);
+  }
+
+  /** Refines the last rows again, without the withdrawn lines below them. */
+  handleTruncation(): void {
+    this.firstPass.invalidateBands(this.table.lines.length);
+  }
+
+  /** Runs jobs until their cost reaches `budget` or none is ready. After `hasInputEnded`, no job waits for input. */
+  runJobs(budget: number, hasInputEnded: boolean): void {
+    let totalCost = 0;
+    while (totalCost < budget && this.hasPendingWork) {
+      const isLineExpected = !hasInputEnded && this.isLineExpected();
+      const cost =
+        this.advancePass(this.firstPass, isLineExpected) ??
+        this.conditionBlock(hasInputEnded) ??
+        this.advancePass(this.redrawPass, isLineExpected);
+      if (cost === null) return;
+      totalCost += cost;
+    }
+  }
+
+  private isLineExpected(): boolean {
+    const { mode, lines } = this.table;
+    const timeout = (1 + LATE_LINE_PERIOD_COUNT) * mode.lineMs * SAMPLES_PER_MS;
+    return lines.length < mode.lineCount && this.baseband.endIndex < this.table.getEndIndex() + timeout;
+  }
+
+  /** Runs one job of `pass` and returns its cost, or null when none is ready. */
+  private advancePass(pass: RefinementPass, isLineExpected: boolean): number | null {
+    const { mode, lines } = this.table;
+    const { nextLine } = pass;
+    const awaitedLine = isLineExpected ? lines.length : Infinity;
+    if (pass.lastLineOfNextBand < Math.min(nextLine, this.firstPass.nextLine, awaitedLine))
+      return pass.advanceNextBand();
+
+    // The reference carrier needs the next scan of every plane.
+    const lastNeededLine = nextLine + mode.lineLayouts.length;
+    const isConditioned = this.table.getEndIndex(lastNeededLine) + LINE_MARGIN <= this.conditioner.endIndex;
+    return lastNeededLine < awaitedLine && isConditioned ? pass.demodulateNextLine() : null;
+  }
+
+  private conditionBlock(hasInputEnded: boolean): number | null {
+    const { conditioner, table } = this;
+    const { endIndex } = conditioner;
+    if (endIndex >= table.getEndIndex() + LINE_MARGIN || !(conditioner.hasInputBlock || hasInputEnded)) return null;
+    const line = table.lines.find(
+      (estimate) => estimate.hasSignal && getLineEndIndex(table.mode, estimate) + LINE_MARGIN > endIndex,
+    );
+    const leadCount = line === table.lines[0] ? LEAD_SAMPLE_COUNT : BLOCK_SIZE;
+    if (!line || line.startIndex - leadCount >= endIndex + BLOCK_SIZE) {
+      conditioner.skipBlock();
+      return 0;
+    }
+    conditioner.processBlock(line.offsetHz);
+    return BLOCK_COST;
+  }
+}

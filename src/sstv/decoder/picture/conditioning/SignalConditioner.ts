@@ -1,0 +1,57 @@
+/** Runs one picture's baseband through the conditioning stages once, and keeps the result for drawing and redrawing. */
+import { ComplexRingBuffer } from '../../../dsp/ComplexRingBuffer';
+import { createComplexSignal, type ComplexSignal } from '../../../dsp/complexSignal';
+import { BLOCK_SIZE } from './block';
+import { CarrierCanceller } from './CarrierCanceller';
+import { CHANNEL_FILTER_DELAY, ChannelFilter } from './ChannelFilter';
+import { EchoEqualizer, EQUALIZER_DELAY } from './EchoEqualizer';
+
+const DELAY = CHANNEL_FILTER_DELAY + EQUALIZER_DELAY;
+
+export class SignalConditioner {
+  private readonly canceller = new CarrierCanceller();
+  private readonly filter = new ChannelFilter();
+  private readonly equalizer = new EchoEqualizer();
+  private readonly block = createComplexSignal(BLOCK_SIZE);
+  private readonly output: ComplexRingBuffer;
+
+  /** The output starts at `startIndex` of `baseband`, has the same indices, and holds `capacity` samples. */
+  constructor(
+    private readonly baseband: ComplexRingBuffer,
+    private readonly startIndex: number,
+    capacity: number,
+  ) {
+    this.output = new ComplexRingBuffer(capacity);
+  }
+
+  /** The index of the first sample that is not conditioned yet. */
+  get endIndex(): number {
+    return this.startIndex + this.output.endIndex;
+  }
+
+  get hasInputBlock(): boolean {
+    return this.endIndex + DELAY + BLOCK_SIZE <= this.baseband.endIndex;
+  }
+
+  /** Fills `signal` with the conditioned samples from `startIndex` on. */
+  read(startIndex: number, { real, imag }: ComplexSignal): void {
+    this.output.read(startIndex - this.startIndex, real.length, real, imag);
+  }
+
+  processBlock(offsetHz: number): void {
+    const { block } = this;
+    this.baseband.read(this.endIndex + DELAY, BLOCK_SIZE, block.real, block.imag);
+    // The canceller is first, because the equaliser would lock onto a strong carrier and remove the picture.
+    this.canceller.processBlock(block);
+    this.filter.processBlock(block, offsetHz, this.equalizer.envelopeVariance);
+    this.equalizer.processBlock(block);
+    this.output.append(block.real, block.imag, BLOCK_SIZE);
+  }
+
+  /** Passes a block through unchanged, so that the stages keep during a fade what they have learnt. */
+  skipBlock(): void {
+    const { real, imag } = this.block;
+    this.baseband.read(this.endIndex, BLOCK_SIZE, real, imag);
+    this.output.append(real, imag, BLOCK_SIZE);
+  }
+}
