@@ -1,3 +1,6 @@
+/** A stream of complex samples that can be read, but not extended. */
+export type SampleSource = Readonly<Pick<ComplexRingBuffer, 'endIndex' | 'read'>>;
+
 /** Keeps the latest complex samples of a stream, addressed by their absolute index in that stream. */
 export class ComplexRingBuffer {
   /** Count of samples appended so far, which is the index of the next one. */

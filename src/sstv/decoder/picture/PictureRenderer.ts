@@ -2,7 +2,7 @@
  * Turns the baseband of tracked lines into pixels. Each line is shown at once as a cheap preview, and is replaced by
  * its refined version when the lines below it have arrived. docs/picture-quality.md describes the stages.
  */
-import type { ComplexRingBuffer } from '../../dsp/ComplexRingBuffer';
+import type { SampleSource } from '../../dsp/ComplexRingBuffer';
 import type { Mode } from '../../modes';
 import type { LineEstimate } from '../lineEstimate';
 import { LineTable } from './LineTable';
@@ -29,7 +29,7 @@ export class PictureRenderer {
   /** `baseband` is not corrected for tuning, and must hold each line until that line is refined. */
   constructor(
     private readonly mode: Mode,
-    private readonly baseband: ComplexRingBuffer,
+    private readonly baseband: SampleSource,
   ) {
     this.table = new LineTable(mode);
     this.canvas = new Canvas(this.table);
@@ -39,6 +39,11 @@ export class PictureRenderer {
   /** Rows drawn so far, from the top. */
   get rowCount(): number {
     return this.canvas.rowCount;
+  }
+
+  /** The baseband without echo and interfering carriers. It trails the last line by up to 0.3 s. */
+  get conditionedBaseband(): SampleSource | null {
+    return this.refiner?.conditioner ?? null;
   }
 
   /** Refining the last line takes up to 0.3 s of baseband after its end, or a call to `finish`. */

@@ -2,10 +2,10 @@
  * Works through a set of lines from the top: demodulates each, and then denoises and paints the bands that it affects.
  * The work comes in small jobs. Each returns its cost, in units of the time to demodulate one baseband sample.
  */
+import type { SampleSource } from '../../dsp/ComplexRingBuffer';
 import { createRange } from '../../dsp/listMath';
 import { SAMPLES_PER_MS } from '../baseband';
 import { LineDemodulator } from './demodulation/LineDemodulator';
-import type { SignalSource } from './demodulation/ScanDemodulator';
 import { BAND_HEIGHT, BLOCK_HEIGHT } from './denoising/blockSpectra';
 import { CONCEALMENT_RADIUS } from './denoising/concealImpulses';
 import { Denoiser } from './denoising/Denoiser';
@@ -31,7 +31,7 @@ export class RefinementPass {
 
   constructor(
     private readonly table: LineTable,
-    source: SignalSource,
+    source: SampleSource,
     private readonly canvas: Canvas,
   ) {
     const { mode, planes } = table;

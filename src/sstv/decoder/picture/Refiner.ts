@@ -2,7 +2,7 @@
  * Decides which refinement job runs next. New lines and redraws each have a pass of their own, so that a redraw neither
  * delays the new lines nor evicts the rows that their stages have cached.
  */
-import type { ComplexRingBuffer } from '../../dsp/ComplexRingBuffer';
+import type { SampleSource } from '../../dsp/ComplexRingBuffer';
 import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
 import { BLOCK_SIZE } from './conditioning/block';
 import { SignalConditioner } from './conditioning/SignalConditioner';
@@ -23,14 +23,14 @@ const LINE_MARGIN = 48;
 const LATE_LINE_PERIOD_COUNT = 2;
 
 export class Refiner {
-  private readonly conditioner: SignalConditioner;
+  readonly conditioner: SignalConditioner;
   private readonly firstPass: RefinementPass;
   private readonly redrawPass: RefinementPass;
 
   /** `table` must hold the first line. */
   constructor(
     private readonly table: LineTable,
-    private readonly baseband: ComplexRingBuffer,
+    private readonly baseband: SampleSource,
     canvas: Canvas,
   ) {
     const startIndex = Math.round(table.lines[0].startIndex) - LEAD_SAMPLE_COUNT;

@@ -1,5 +1,5 @@
 /** A plain discriminator on the raw baseband. It needs no later samples, so a row can be shown as soon as it ends. */
-import type { ComplexRingBuffer } from '../../dsp/ComplexRingBuffer';
+import type { SampleSource } from '../../dsp/ComplexRingBuffer';
 import { createComplexSignal } from '../../dsp/complexSignal';
 import { getCenterLevel, LEVELS_PER_RADIAN, type Scan } from './scanLayout';
 
@@ -7,7 +7,7 @@ import { getCenterLevel, LEVELS_PER_RADIAN, type Scan } from './scanLayout';
 const MARGIN = 4;
 
 /** Writes the levels of `scan` to `levels`. */
-export function previewScan(baseband: ComplexRingBuffer, scan: Scan, levels: Float32Array): void {
+export function previewScan(baseband: SampleSource, scan: Scan, levels: Float32Array): void {
   const { atan2 } = Math;
   const firstIndex = Math.round(scan.startIndex) - MARGIN;
   const { real, imag } = createComplexSignal(Math.ceil(scan.length) + 2 * MARGIN);

@@ -1,6 +1,6 @@
 /** Runs one picture's baseband through the conditioning stages once, and keeps the result for drawing and redrawing. */
-import { ComplexRingBuffer } from '../../../dsp/ComplexRingBuffer';
-import { createComplexSignal, type ComplexSignal } from '../../../dsp/complexSignal';
+import { ComplexRingBuffer, type SampleSource } from '../../../dsp/ComplexRingBuffer';
+import { createComplexSignal } from '../../../dsp/complexSignal';
 import { BLOCK_SIZE } from './block';
 import { CarrierCanceller } from './CarrierCanceller';
 import { CHANNEL_FILTER_DELAY, ChannelFilter } from './ChannelFilter';
@@ -8,7 +8,7 @@ import { EchoEqualizer, EQUALIZER_DELAY } from './EchoEqualizer';
 
 const DELAY = CHANNEL_FILTER_DELAY + EQUALIZER_DELAY;
 
-export class SignalConditioner {
+export class SignalConditioner implements SampleSource {
   private readonly canceller = new CarrierCanceller();
   private readonly filter = new ChannelFilter();
   private readonly equalizer = new EchoEqualizer();
@@ -17,7 +17,7 @@ export class SignalConditioner {
 
   /** The output starts at `startIndex` of `baseband`, has the same indices, and holds `capacity` samples. */
   constructor(
-    private readonly baseband: ComplexRingBuffer,
+    private readonly baseband: SampleSource,
     private readonly startIndex: number,
     capacity: number,
   ) {
@@ -33,9 +33,8 @@ export class SignalConditioner {
     return this.endIndex + DELAY + BLOCK_SIZE <= this.baseband.endIndex;
   }
 
-  /** Fills `signal` with the conditioned samples from `startIndex` on. */
-  read(startIndex: number, { real, imag }: ComplexSignal): void {
-    this.output.read(startIndex - this.startIndex, real.length, real, imag);
+  read(startIndex: number, count: number, real: Float32Array, imag: Float32Array): void {
+    this.output.read(startIndex - this.startIndex, count, real, imag);
   }
 
   processBlock(offsetHz: number): void {
