@@ -1,10 +1,10 @@
 /** Produces what a radio's speaker would play: the app's own encoder, heard through an imperfect channel. */
-import { createHeaderTones, generateTransmissionTones, type ToneRun } from '@/sstv/encoder/toneSequence';
+import { generateTransmissionTones, type ToneRun } from '@/sstv/encoder/toneSequence';
 import { ToneSynthesizer } from '@/sstv/encoder/ToneSynthesizer';
 import { getMode, type ModeId } from '@/sstv/modes';
-import { encodeVisBits, VIS_DATA_BIT_COUNT } from '@/sstv/tones';
 
 import { CHUNK_DURATION_S } from '../../test/fakes/FakePcmSource';
+import { createStandardHeader } from '../../test/signals/transmissions';
 import type { SamplePhotoName } from './samplePhotos';
 
 const DEFAULT_AMPLITUDE = 0.1;
@@ -50,12 +50,8 @@ function* generateTones(
   { modeId, offsetHz = 0, hasParityError }: SampleTransmission,
   pixels: Uint8Array,
 ): Generator<ToneRun> {
-  const mode = getMode(modeId);
-  const visBits = encodeVisBits(mode.visCode);
-  if (hasParityError) visBits[VIS_DATA_BIT_COUNT] ^= 1;
-  const headerTones = createHeaderTones(visBits);
-
-  for (const standardRun of generateTransmissionTones(mode, pixels)) {
+  const headerTones = createStandardHeader(modeId, { hasParityError });
+  for (const standardRun of generateTransmissionTones(getMode(modeId), pixels)) {
     const { frequenciesHz, durationMs } = headerTones.shift() ?? standardRun;
     yield { frequenciesHz: Array.from(frequenciesHz, (frequencyHz) => frequencyHz + offsetHz), durationMs };
   }

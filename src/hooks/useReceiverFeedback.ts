@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useHaptics } from '@/context/HapticsContext';
@@ -14,6 +14,7 @@ export function useReceiverFeedback(receiver: ReceiveController): void {
   const haptics = useHaptics();
   const { showToast } = useToast();
   const announcement = useSyncExternalStore(receiver.subscribe, () => getAnnouncement(receiver.getState()));
+  const previousAnnouncementRef = useRef(announcement);
 
   const handleNotice = useEffectEvent((notice: ReceiverNotice) => {
     if (notice === 'pictureComplete') return haptics.trigger('success');
@@ -33,6 +34,8 @@ export function useReceiverFeedback(receiver: ReceiveController): void {
   useEffect(() => holdLockWhile(receiver, isPictureArriving, () => haptics.suppress()), [receiver, haptics]);
 
   useEffect(() => {
+    if (announcement === previousAnnouncementRef.current) return;
+    previousAnnouncementRef.current = announcement;
     if (announcement !== null) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 }

@@ -1,6 +1,6 @@
 import { WaveFile } from 'wavefile';
 
-import type { CaptureOptions, InterruptionReason, PcmCapture, PcmSource } from '@/services/device/PcmSource';
+import type { CaptureOptions, InterruptionReason, PcmCapture, PcmChunk, PcmSource } from '@/services/device/PcmSource';
 import { convertFromPcm16 } from '@/sstv/wav';
 
 /** The buffer duration of both platforms. */
@@ -42,11 +42,15 @@ export class FakePcmSource implements PcmSource {
     };
   }
 
+  playChunk(chunk: PcmChunk): void {
+    this.options?.onChunk(chunk);
+  }
+
   /** Delivers `samples` synchronously, in chunks of `CHUNK_DURATION_S`. */
   playSamples(samples: Float32Array, sampleRate: number): void {
     const chunkSampleCount = Math.round(sampleRate * CHUNK_DURATION_S);
     for (let offset = 0; offset < samples.length; offset += chunkSampleCount) {
-      this.options?.onChunk({ samples: samples.slice(offset, offset + chunkSampleCount), sampleRate });
+      this.playChunk({ samples: samples.slice(offset, offset + chunkSampleCount), sampleRate });
     }
   }
 

@@ -20,20 +20,20 @@ export function ImageCanvas({ width, height }: { width: number; height: number }
   const mode = useReceiverState((state) => (state.hasUnknownVis ? null : state.mode));
   const isArriving = useReceiverState(isPictureArriving);
   const scale = mode ? Math.min(width / mode.width, height / mode.height) : 0;
+  const frameHeight = mode ? mode.height * scale : height;
 
   return (
-    <View style={styles.canvas}>
-      <CanvasRuler width={width} height={height} hasGuideLines={mode !== null} />
+    <View style={[styles.frame, { height: frameHeight }]}>
+      <CanvasRuler width={width} height={frameHeight} hasGuideLines={mode !== null} />
       {mode ? (
         <View accessible role="img" aria-label={`Received ${mode.name} picture`} style={styles.picture}>
-          <LivePicture width={mode.width * scale} height={mode.height * scale} isPaused={!isFocused} />
-          <View style={styles.letterbox} />
-          {isArriving && <LiveScanLine pictureHeight={mode.height * scale} />}
+          <LivePicture width={mode.width * scale} height={frameHeight} isPaused={!isFocused} />
+          {isArriving && <LiveScanLine pictureHeight={frameHeight} />}
         </View>
       ) : (
         <ReceiveMessage />
       )}
-      <HintChip canvasHeight={height} rowHeight={scale} />
+      <HintChip canvasHeight={frameHeight} rowHeight={scale} />
     </View>
   );
 }
@@ -58,7 +58,6 @@ function LiveScanLine({ pictureHeight }: { pictureHeight: number }) {
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  frame: { overflow: 'hidden', backgroundColor: colors.surface },
   picture: { flex: 1, alignItems: 'center' },
-  letterbox: { flex: 1, alignSelf: 'stretch', backgroundColor: colors.background },
 });

@@ -22,7 +22,7 @@ export function ReadoutRow({ readouts: { snrDb, offsetHz, slantPpm } }: { readou
 function Readout({ label, value, unit }: { label: string; value: string; unit: string }) {
   return (
     <AppText variant="caption" color="textTertiary" isChrome isCentered adjustsFontSizeToFit style={styles.readout}>
-      {`${label}  `}
+      {label}&ensp;
       <AppText variant="monoSmall" color={value === MISSING_VALUE ? 'textTertiary' : 'textPrimary'}>
         {`${value} ${unit}`}
       </AppText>

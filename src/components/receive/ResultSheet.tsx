@@ -14,7 +14,7 @@ import { useReceiver, useReceiverState } from '@/context/ReceiverContext';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionActions } from '@/hooks/useSessionActions';
 import type { ReceiveResult, ResultSelection } from '@/services/receive/receiverState';
-import { getResultTitle, NOTICE_TEXTS } from '@/services/receive/receiverText';
+import { getResultTitle, STORAGE_ERROR_TITLE } from '@/services/receive/receiverText';
 import type { Session } from '@/services/storage/session';
 import { formatDayAndTime, formatDimensions, formatTimer } from '@/text/format';
 
@@ -121,7 +121,7 @@ function SaveError() {
   return (
     <ActionTileRow>
       <View style={styles.banner}>
-        <WarningBanner {...NOTICE_TEXTS.saveFailed} />
+        <WarningBanner title={STORAGE_ERROR_TITLE} description="Free up some space." />
       </View>
       <ActionTile
         isOnSheet
@@ -134,10 +134,11 @@ function SaveError() {
   );
 }
 
-function KeepSelector({ result: { selection, hasSaveFailed, startedAt } }: { result: ReceiveResult }) {
+function KeepSelector({ result: { selection, session, hasSaveFailed, startedAt } }: { result: ReceiveResult }) {
   const receiver = useReceiver();
   const isKept = selection === 'keep';
-  const keptTitle = hasSaveFailed ? 'Not saved yet' : 'Saved in History';
+  const unsavedTitle = hasSaveFailed ? 'Not saved yet' : 'Saving…';
+  const keptTitle = session ? 'Saved in History' : unsavedTitle;
   return (
     <View style={styles.keepRow}>
       <View style={styles.keepColumn}>

@@ -18,6 +18,8 @@ const READOUT_INTERVAL_S = 0.5;
 /** Audio kept before the header, in which another decoder's filters can settle. */
 const AUDIO_LEAD_IN_S = 0.2;
 
+type PipelineSettings = Pick<Settings, 'keepAudio' | 'slantCorrection'>;
+
 /** What the signal displays draw for one chunk. */
 export interface SignalFrame {
   /** Meter position, from 0 to 1. */
@@ -38,7 +40,7 @@ export class DecodingPipeline {
   constructor(
     readonly sampleRate: number,
     private readonly store: StateStore<ReceiverState>,
-    private readonly pictures: PictureCoordinator,
+    private readonly pictures: Pick<PictureCoordinator, 'openRecorder' | 'handleEvents' | 'closeResult'>,
   ) {
     this.decoder = new SstvDecoder({ sampleRate, fixedModeId: store.getState().fixedModeId });
     this.levelMonitor = new LevelMonitor(sampleRate);
@@ -48,7 +50,7 @@ export class DecodingPipeline {
     return this.sampleCount / this.sampleRate;
   }
 
-  pushSamples(samples: Float32Array, { keepAudio, slantCorrection }: Settings): SignalFrame {
+  pushSamples(samples: Float32Array, { keepAudio, slantCorrection }: PipelineSettings): SignalFrame {
     this.recordAudio(samples, keepAudio);
     this.decoder.setSlantCorrection(slantCorrection);
     const level = this.levelMonitor.measureLevel(samples);
@@ -106,6 +108,8 @@ export class DecodingPipeline {
       remainingS: 'remainingS' in status ? Math.max(Math.round(status.remainingS), 0) : null,
     });
     this.pictures.handleEvents(events, (picture) => this.getRecordingStart(picture));
+    // The previous result would hide the offer to decode a transmission that is on the air.
+    if (hasUnknownVis) this.pictures.closeResult();
   }
 
   private getRecordingStart({ audioStartS }: Picture): RecordingStart {

@@ -44,7 +44,6 @@ export class PictureCoordinator {
     for (const event of events) {
       if (event.type === 'pictureStarted') this.startPicture(event.picture, getRecordingStart(event.picture));
       else if (this.openRecorder) this.updatePicture(this.openRecorder, event);
-      else if (event.type === 'unknownVis') this.sheet.close();
     }
     this.publishState({ hasNewPixels: true });
   }

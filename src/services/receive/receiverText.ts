@@ -45,7 +45,7 @@ export const STOP_REASON_TEXTS: Record<StopReason, { summary: string; title: str
 
 export const NOTICE_TEXTS = {
   audioLost: { title: STORAGE_ERROR_TITLE, description: 'This picture is kept without its audio.' },
-  saveFailed: { title: STORAGE_ERROR_TITLE, description: 'Free some space, then tap Retry.' },
+  saveFailed: { title: STORAGE_ERROR_TITLE, description: 'Free up some space, then tap Retry.' },
   discardFailed: { title: 'Couldn’t discard the picture', description: 'You can delete it from History.' },
   autoSaveDenied: { title: 'Not saved to Photos', description: `Allow ${APP_NAME} to add photos.` },
   autoSaveFailed: { title: 'Not saved to Photos', description: 'The picture is still in History.' },
@@ -63,5 +63,5 @@ export function getAnnouncement(state: ReceiverState): string | null {
   if (suggestedMode) return `${UNKNOWN_VIS_TITLE}. The line timing matches ${suggestedMode.name}`;
   if (hasUnknownVis) return UNKNOWN_VIS_TITLE;
   if (phase === 'receiving') return mode && `${PHASE_TITLES.receiving} ${mode.name}`;
-  return phase === 'listening' || phase === 'signalLost' ? PHASE_TITLES[phase] : null;
+  return phase === 'starting' ? null : PHASE_TITLES[phase];
 }
