@@ -1,4 +1,4 @@
-import { Children, createContext, use, type ReactNode } from 'react';
+import { Children, createContext, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fontFamilies, maxFontScales, typography, type ColorName, type TextVariant } from '@/constants/theme';
@@ -13,8 +13,10 @@ export interface AppTextProps extends TextProps {
   isChrome?: boolean;
 }
 
-/** Nested text takes the size limit of its parent. */
-const MaxFontScaleContext = createContext<number>(maxFontScales.content);
+const ParentTextContext = createContext<{ maxFontScale: number; isMono: boolean }>({
+  maxFontScale: maxFontScales.content,
+  isMono: false,
+});
 
 export function AppText({
   variant,
@@ -27,8 +29,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const isMono = 'fontFamily' in typography[variant];
-  const inheritedMaxFontScale = use(MaxFontScaleContext);
-  const maxFontScale = isChrome ? maxFontScales.chrome : inheritedMaxFontScale;
+  const parentText = use(ParentTextContext);
+  const maxFontScale = isChrome ? maxFontScales.chrome : parentText.maxFontScale;
+  const ownText = useMemo(() => ({ maxFontScale, isMono }), [maxFontScale, isMono]);
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
@@ -36,6 +39,7 @@ export function AppText({
       {...textProps}
       style={[
         styles.reset,
+        parentText.isMono && styles.systemFont,
         typography[variant],
         { color: colors[color] },
         isBold && (isMono ? styles.monoBold : styles.bold),
@@ -43,9 +47,7 @@ export function AppText({
         style,
       ]}
     >
-      <MaxFontScaleContext value={maxFontScale}>
-        {isMono ? Children.map(children, narrowSpaces) : children}
-      </MaxFontScaleContext>
+      <ParentTextContext value={ownText}>{isMono ? Children.map(children, narrowSpaces) : children}</ParentTextContext>
     </Text>
   );
 }
@@ -55,7 +57,7 @@ function narrowSpaces(child: ReactNode): ReactNode {
   if (typeof child !== 'string') return child;
   return child.split(/( )/).map((part, index) =>
     part === ' ' ? (
-      <Text key={index} style={styles.reset}>
+      <Text key={index} style={styles.systemFont}>
         {part}
       </Text>
     ) : (
@@ -66,7 +68,9 @@ function narrowSpaces(child: ReactNode): ReactNode {
 
 const styles = StyleSheet.create({
   // Nested text would otherwise inherit these from its parent.
-  reset: { fontFamily: fontFamilies.system, fontWeight: '400', letterSpacing: 0 },
+  reset: { fontWeight: '400', letterSpacing: 0 },
+  // Only inside monospaced text: Android draws the weights 500 and 600 of a named family as 400.
+  systemFont: { fontFamily: fontFamilies.system },
   bold: { fontWeight: '600' },
   monoBold: { fontFamily: fontFamilies.monoBold },
   centered: { textAlign: 'center' },

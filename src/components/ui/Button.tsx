@@ -32,7 +32,8 @@ export function Button({ label, icon, variant = 'primary', size, style, ...press
         variant={resolvedSize === 'large' ? 'heading' : 'body'}
         isBold
         isChrome
-        adjustsFontSizeToFit
+        isCentered
+        numberOfLines={2}
         style={styles.label}
       >
         {label}

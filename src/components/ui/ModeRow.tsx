@@ -24,7 +24,7 @@ export function ModeRow({ mode, isSelected, onPress }: ModeRowProps) {
       isSelected={isSelected}
       onPress={onPress}
     >
-      <AppText variant="body" isChrome adjustsFontSizeToFit style={styles.name}>
+      <AppText variant="body" isChrome numberOfLines={2} style={styles.name}>
         {mode.name}
       </AppText>
       <AppText variant="monoSmall" color="textTertiary" isChrome>
