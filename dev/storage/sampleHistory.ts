@@ -1,29 +1,19 @@
-import { Asset } from 'expo-asset';
-
-import { loadBundledCallsignFont } from '@/services/device/expo/loadBundledCallsignFont';
-import { createCallsignFonts } from '@/services/imaging/callsign';
-import { DEFAULT_OVERLAY, DEFAULT_PLACEMENT, type Framing } from '@/services/imaging/framing';
-import { decodePhoto } from '@/services/imaging/photo';
-import { renderFrame } from '@/services/imaging/renderFrame';
+import { DEFAULT_OVERLAY, DEFAULT_PLACEMENT } from '@/services/imaging/framing';
+import { encodePhotoJpeg } from '@/services/imaging/photo';
+import { createRgbaImage } from '@/services/imaging/rgbaImage';
 import { openStorage } from '@/services/storage/openStorage';
 import type { SessionStore } from '@/services/storage/SessionStore';
 import type { StorageDevices } from '@/services/storage/StorageDevices';
 import { SstvEncoder } from '@/sstv/encoder/SstvEncoder';
 import { getMode, type Mode, type ModeId } from '@/sstv/modes';
 
+import { loadSamplePixels, type SamplePhotoName } from '../receive/samplePhotos';
+
 const SAMPLE_RATE = 48000;
 const MS_PER_HOUR = 3_600_000;
-const FRAMING: Framing = { ...DEFAULT_PLACEMENT, ...DEFAULT_OVERLAY, fit: 'free', scale: 1.2, overlayText: 'N0CALL' };
-
-const PHOTO_ASSETS = {
-  cat: require('../assets/cat.jpg'),
-  coffee: require('../assets/coffee.jpg'),
-  portrait: require('../assets/portrait.jpg'),
-  rocket: require('../assets/rocket.jpg'),
-};
 
 interface Sample {
-  photo: keyof typeof PHOTO_ASSETS;
+  photo: SamplePhotoName;
   modeId: ModeId;
   status: 'complete' | 'partial' | 'played' | 'exported';
   ageHours: number;
@@ -67,17 +57,17 @@ async function addReception(store: SessionStore, mode: Mode, pixels: Uint8Array,
   return writer.sessionId;
 }
 
-async function addTransmission(store: SessionStore, mode: Mode, pixels: Uint8Array, sourcePhoto: Uint8Array) {
+async function addTransmission(store: SessionStore, mode: Mode, pixels: Uint8Array) {
   const audio = store.createWavDraft(SAMPLE_RATE);
   audio.append(encodeAudio(mode, pixels));
   const session = await store.createTransmission({
     modeId: mode.id,
     sampleRate: SAMPLE_RATE,
     durationMs: mode.durationMs,
-    framingJson: JSON.stringify(FRAMING),
+    framingJson: JSON.stringify({ ...DEFAULT_PLACEMENT, ...DEFAULT_OVERLAY }),
     sourceAssetId: null,
     pixels,
-    sourcePhoto,
+    sourcePhoto: encodePhotoJpeg(createRgbaImage(pixels, mode)),
     audio,
   });
   return session.id;
@@ -87,17 +77,14 @@ async function addTransmission(store: SessionStore, mode: Mode, pixels: Uint8Arr
 export async function addSampleHistory(devices: StorageDevices): Promise<void> {
   const { sessionStore } = await openStorage(devices);
   const database = await devices.openDatabase();
-  const fonts = createCallsignFonts(await loadBundledCallsignFont());
 
   for (const { photo, modeId, status, ageHours, note = '' } of SAMPLES) {
     const mode = getMode(modeId);
-    const response = await fetch(Asset.fromModule(PHOTO_ASSETS[photo]).uri);
-    const photoBytes = new Uint8Array(await response.arrayBuffer());
-    const pixels = renderFrame(decodePhoto(photoBytes), FRAMING, mode, fonts);
+    const pixels = await loadSamplePixels(photo, mode);
     const id =
       status === 'complete' || status === 'partial'
         ? await addReception(sessionStore, mode, pixels, status)
-        : await addTransmission(sessionStore, mode, pixels, photoBytes);
+        : await addTransmission(sessionStore, mode, pixels);
     const startedAt = Math.round(Date.now() - ageHours * MS_PER_HOUR);
     await database.run('UPDATE Session SET status = ?, startedAt = ?, note = ? WHERE id = ?', [
       status,

@@ -1,5 +1,6 @@
 import { FORMAT_VERSION } from '@/services/storage/schema';
 
+import { insertSessionRows } from '../../test/storage/insertSessionRows';
 import {
   createPersistentDevices,
   createVolatileDevices,
@@ -11,6 +12,7 @@ type SetupStep = (devices: BrowserStorageDevices) => unknown;
 
 /** Room for a picture, but not for its audio. */
 const LOW_FREE_BYTE_COUNT = 1_000_000;
+const LARGE_SESSION_COUNT = 10_000;
 
 function executeSql(script: string): SetupStep {
   return async (devices) => (await devices.openDatabase()).execute(script);
@@ -26,8 +28,19 @@ function replaceSessionReads(readSessions: () => Promise<never>): SetupStep {
   };
 }
 
+/** The added rows all show the files of the first sample session. */
+async function addOldSessions(devices: BrowserStorageDevices): Promise<void> {
+  const database = await devices.openDatabase();
+  await insertSessionRows(database, LARGE_SESSION_COUNT);
+  await database.execute(
+    `UPDATE Session SET (imagePath, thumbPath) = (SELECT imagePath, thumbPath FROM Session WHERE rowid = 1)
+     WHERE id LIKE 'session-%'`,
+  );
+}
+
 const SETUP_STEPS: Record<string, SetupStep[]> = {
   history: [addSampleHistory],
+  'history-large': [addSampleHistory, addOldSessions],
   'history-loading': [replaceSessionReads(() => new Promise(() => {}))],
   'history-error': [replaceSessionReads(() => Promise.reject(new Error('disk I/O error')))],
   'missing-files': [

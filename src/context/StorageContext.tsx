@@ -53,7 +53,13 @@ function SessionQueryProvider({ children }: PropsWithChildren) {
         defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
       }),
   );
-  useEffect(() => store.subscribe(() => void queryClient.invalidateQueries()), [store, queryClient]);
+
+  useEffect(() => {
+    // Invalidation alone would accept the result of a first read that began before the change.
+    const refreshQueries = () => queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
+    return store.subscribe(refreshQueries);
+  }, [store, queryClient]);
+
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

@@ -1,4 +1,3 @@
-import { APP_NAME } from '@/constants/app';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 
@@ -17,8 +16,8 @@ export function usePhotoPermission(): () => Promise<boolean> {
       showToast({
         kind: 'error',
         title: 'Photos access is off',
-        description: `Allow ${APP_NAME} to add photos.`,
-        action: { label: 'Open settings', onPress: () => void systemSettings.open() },
+        description: 'Turn it on to save images.',
+        action: { label: 'Settings', onPress: () => void systemSettings.open() },
       });
     }
     return isGranted === true;

@@ -28,9 +28,9 @@ export class FakeSqlDatabase implements SqlDatabase {
     return rows;
   }
 
-  /** sql.js exports by closing and reopening its connection, which rolls back an open transaction. */
+  /** Rolls back an open transaction, as closing a connection does. The savepoint opens one if there is none. */
   async close(): Promise<void> {
-    this.exportFile();
+    this.database.exec('SAVEPOINT closing; ROLLBACK');
   }
 
   exportFile(): Uint8Array {

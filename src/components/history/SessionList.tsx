@@ -21,25 +21,18 @@ const ROW_TRANSITION = LinearTransition.duration(durationsMs.transition);
 const WINDOW_SIZE = 7;
 
 export function SessionList({ filter }: { filter: SessionFilter }) {
-  const { data, isPending, isError, isPlaceholderData, hasNextPage, isFetching, fetchNextPage, refetch } =
-    useSessionPages(filter);
-  const items = useMemo(() => groupSessionsByDay(data?.pages.flatMap((page) => page.sessions) ?? []), [data]);
+  const { sessions, isPending, isError, isPlaceholderData, requestNextPage, refetch } = useSessionPages(filter);
+  const items = useMemo(() => groupSessionsByDay(sessions), [sessions]);
 
   if (isError) return <LoadErrorMessage title="Couldn’t load your history" onRetry={refetch} />;
   if (isPending) return <HistorySkeleton />;
   if (items.length === 0) return isPlaceholderData ? null : <EmptyHistory filter={filter} />;
 
-  async function loadNextPage() {
-    // Fetching a page would cancel a refresh in progress, and so leave a changed row stale.
-    if (isFetching) await refetch({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  }
-
   // The key resets the scroll position and the open row when the filter changes.
-  return <ItemList key={filter} items={items} onEndReached={hasNextPage ? loadNextPage : null} />;
+  return <ItemList key={filter} items={items} onEndReached={requestNextPage} />;
 }
 
-function ItemList({ items, onEndReached }: { items: HistoryItem[]; onEndReached: (() => void) | null }) {
+function ItemList({ items, onEndReached }: { items: HistoryItem[]; onEndReached: () => void }) {
   const todayMs = useStartOfToday();
   const [openSessionId, setOpenSessionId] = useState<string | null>(null);
 

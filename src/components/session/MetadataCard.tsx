@@ -17,11 +17,11 @@ function formatFraming(framingJson: string | null): string {
   return fit === 'free' ? `${FIT_MODE_LABELS.free} ${scale.toFixed(2)}×` : FIT_MODE_LABELS[fit];
 }
 
-/** `2027-01-08 09:32:00 UTC`. The date is included because it can differ from the local one. */
+/** `2027-01-08 · 09:32:00 UTC`. The date is included because it can differ from the local one. */
 function formatUtcTime(timestampMs: number): string {
   return new Date(timestampMs)
     .toISOString()
-    .replace('T', ' ')
+    .replace('T', ' · ')
     .replace(/\.\d+Z/, ' UTC');
 }
 

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionTile } from '@/components/ui/ActionTile';
@@ -5,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
-import { usePlayback, usePlaybackPosition } from '@/context/PlaybackContext';
+import { usePlayback, usePlaybackController, usePlaybackPosition } from '@/context/PlaybackContext';
 import type { Session } from '@/services/storage/session';
 import { formatTimer } from '@/text/format';
 
@@ -18,13 +19,30 @@ interface PlaybackControlsProps {
 
 export function PlaybackControls({ session, durationMs, onExport }: PlaybackControlsProps) {
   const { isPlaying, play, stop } = usePlayback(session.id);
+  const controller = usePlaybackController();
+  const hasStartedHereRef = useRef(false);
+
+  // Audio that was started here ends with the screen, because no other screen would show its Stop button.
+  useEffect(
+    () => () => {
+      if (hasStartedHereRef.current && controller.isPlaying(session.id)) controller.stop();
+    },
+    [controller, session.id],
+  );
+
+  function startPlayback() {
+    hasStartedHereRef.current = true;
+    void play(session);
+  }
+
   return (
     <View style={styles.card}>
       <IconButton
         icon={isPlaying ? 'stop' : 'play'}
         label={isPlaying ? 'Stop audio' : 'Play audio'}
-        onPress={isPlaying ? stop : () => play(session)}
-        style={[styles.playButton, !isPlaying && styles.playIconOffset]}
+        onPress={isPlaying ? stop : startPlayback}
+        color={isPlaying ? 'danger' : 'textPrimary'}
+        style={[styles.button, isPlaying ? styles.stopButton : styles.playButton]}
       />
       <PlaybackProgress title={isPlaying ? 'Playing' : 'Play audio'} sessionId={session.id} durationMs={durationMs} />
       <View style={styles.exportCell}>
@@ -63,9 +81,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  playButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, backgroundColor: colors.accentFill },
+  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   // A triangle looks centred only when it sits slightly to the right.
-  playIconOffset: { paddingLeft: 2 },
+  playButton: { paddingLeft: 2, backgroundColor: colors.accentFill },
+  stopButton: { borderWidth: 1, borderColor: colors.hairline },
   progress: { flex: 1, gap: spacing.sm, paddingRight: spacing.xs },
   progressText: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
   exportCell: { width: 96, flexDirection: 'row', borderLeftWidth: 1, borderLeftColor: colors.hairline },

@@ -5,15 +5,16 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durationsMs } from '@/constants/theme';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-import { NO_ZOOM, scaleZoom, translateZoom, type Viewport } from './zoom';
+import { NO_ZOOM, scaleZoom, translateZoom } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** Fills its parent, and lets the user pinch or double-tap to magnify `children` and drag to move them. */
 export function ZoomView({ children }: PropsWithChildren) {
   const zoom = useSharedValue({ ...NO_ZOOM });
-  const [viewport, setViewport] = useState<Viewport>({ width: 0, height: 0 });
+  const [viewport, handleLayout] = useLayoutSize();
   const [isZoomed, setIsZoomed] = useState(false);
 
   const pinch = Gesture.Pinch()
@@ -45,7 +46,7 @@ export function ZoomView({ children }: PropsWithChildren) {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-      <View collapsable={false} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.viewport}>
+      <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
         <Animated.View style={[styles.content, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>

@@ -1,13 +1,13 @@
-export const MAX_ZOOM_SCALE = 6;
+const MAX_ZOOM_SCALE = 6;
 
 /** A magnification about the viewport's centre, followed by a translation in points. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;
 }
 
-export interface Viewport {
+interface Viewport {
   width: number;
   height: number;
 }

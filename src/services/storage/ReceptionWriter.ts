@@ -23,6 +23,7 @@ export class ReceptionWriter {
   private audio: WavDraft | null = null;
   private acceptsAudio = true;
   private isEnded = false;
+  private isSaveRequested = false;
   private committedRevision = 0;
   /** Non-null while the row is marked for writing. */
   private unsubscribe: (() => void) | null = null;
@@ -59,11 +60,13 @@ export class ReceptionWriter {
   /** Removes whatever has been stored, also after `finish`. */
   async discard(): Promise<void> {
     this.markEnded();
-    await this.journal.deleteSession(this.sessionId);
+    // A deletion also removes the share copies, which a false start must not do under an open share sheet.
+    if (this.isSaveRequested) await this.journal.deleteSession(this.sessionId);
     this.audio?.discard();
   }
 
   private async enqueueCommit(progress: ReceptionProgress, { isFinal }: { isFinal: boolean }): Promise<Session | null> {
+    this.isSaveRequested = true;
     // Encoded before the first await, because the decoder keeps drawing into `pixels`.
     const png = encodePng(progress.pixels, getMode(this.options.modeId));
     return this.journal.enqueueTask(async () => {

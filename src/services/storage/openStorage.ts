@@ -1,4 +1,4 @@
-import { SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY } from './paths';
+import { SESSIONS_DIRECTORY, SHARE_DIRECTORY, TEMPORARY_DIRECTORY } from './paths';
 import { migrateDatabase } from './schema';
 import { SessionStore } from './SessionStore';
 import { SettingsStore } from './SettingsStore';
@@ -12,7 +12,9 @@ export interface Storage {
 async function prepareDirectories({ fileStore, deleteCachedImages, excludeFromBackup }: StorageDevices): Promise<void> {
   const directories = [SESSIONS_DIRECTORY, TEMPORARY_DIRECTORY];
   deleteCachedImages();
-  fileStore.deleteDirectory(TEMPORARY_DIRECTORY);
+  // The temporary directory itself stays, because a full disk could refuse to create it again.
+  fileStore.deleteDirectory(SHARE_DIRECTORY);
+  fileStore.listDirectory(TEMPORARY_DIRECTORY).forEach((path) => fileStore.deleteFile(path));
   directories.forEach((directory) => fileStore.createDirectory(directory));
   await excludeFromBackup(directories);
 }
