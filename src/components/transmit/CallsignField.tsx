@@ -15,7 +15,8 @@ export function CallsignField({ value, onChange }: { value: string; onChange: (v
       <BottomSheetTextInput
         aria-label="Callsign text"
         value={value}
-        onChangeText={onChange}
+        // Text that an input method is still composing can exceed `maxLength`.
+        onChangeText={(text) => onChange(text.slice(0, MAX_OVERLAY_TEXT_LENGTH))}
         maxLength={MAX_OVERLAY_TEXT_LENGTH}
         placeholder="Your callsign"
         placeholderTextColor={colors.textTertiary}
@@ -54,8 +55,6 @@ const styles = StyleSheet.create({
     height: HEIGHT,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.textPrimary,
     fontSize: typography.monoLarge.fontSize,
   },

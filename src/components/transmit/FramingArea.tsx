@@ -36,22 +36,15 @@ export function FramingArea() {
   const frameRect = computeFrameRect(areaSize, mode, isCompact ? spacing.md : spacing.xl);
 
   return (
-    <>
-      <View testID="framing-area" onLayout={handleLayout} style={styles.area}>
-        {photo && frameRect.width > 0 && <FramingEditor photo={photo} frameRect={frameRect} />}
-        <FrameOutline rect={frameRect} hasPhoto={photo !== null}>
-          {isLoadingPhoto && <LoadingOverlay />}
-          {!isLoadingPhoto && !photo && (
-            <CanvasMessage title="No image chosen" description={'Pick a photo, frame it\nand turn it into sound.'} />
-          )}
-        </FrameOutline>
-      </View>
-      {photo && !isCompact && (
-        <AppText variant="caption" color="textTertiary" isCentered isChrome style={styles.hint}>
-          Pinch to scale, drag to reposition
-        </AppText>
-      )}
-    </>
+    <View testID="framing-area" onLayout={handleLayout} style={styles.area}>
+      {photo && frameRect.width > 0 && <FramingEditor photo={photo} frameRect={frameRect} />}
+      <FrameOutline rect={frameRect} hasPhoto={photo !== null}>
+        {isLoadingPhoto && <LoadingOverlay />}
+        {!isLoadingPhoto && !photo && (
+          <CanvasMessage title="No image chosen" description={'Pick a photo, frame it\nand turn it into sound.'} />
+        )}
+      </FrameOutline>
+    </View>
   );
 }
 
@@ -68,6 +61,5 @@ function LoadingOverlay() {
 
 const styles = StyleSheet.create({
   area: { flex: 1, minHeight: 220, overflow: 'hidden' },
-  hint: { marginTop: spacing.xs, marginBottom: spacing.md },
   loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, backgroundColor: colors.scrim },
 });

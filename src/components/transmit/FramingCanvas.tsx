@@ -4,10 +4,12 @@ import {
   Fill,
   FilterMode,
   Group,
-  ImageShader,
   MipmapMode,
   Picture,
-  Rect,
+  Skia,
+  TileMode,
+  type SkImage,
+  type SkPicture,
   type SkRect,
 } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
@@ -21,7 +23,12 @@ import { computePhotoRect } from '@/services/imaging/placement';
 import { getImageSize } from '@/services/imaging/rasterize';
 import type { LoadedPhoto } from '@/services/transmit/Transmission';
 
-const PHOTO_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+/** Draws through a shader, because Skia's native image drawing uses a strict constraint, which disables mipmaps. */
+function createPhotoPicture(image: SkImage): SkPicture {
+  const paint = Skia.Paint();
+  paint.setShader(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear));
+  return createPicture((canvas) => canvas.drawRect({ x: 0, y: 0, ...getImageSize(image) }, paint));
+}
 
 interface FramingCanvasProps {
   photo: LoadedPhoto;
@@ -37,6 +44,7 @@ export function FramingCanvas({ photo, placement, overlay, frameRect }: FramingC
     const { x, y, width } = computePhotoRect(placement.get(), { photoSize, frameSize: frameRect });
     return [{ translateX: frameRect.x + x }, { translateY: frameRect.y + y }, { scale: width / photoSize.width }];
   });
+  const photoPicture = useMemo(() => createPhotoPicture(photo.image), [photo]);
   const callsignPicture = useMemo(
     () => createPicture((canvas) => drawCallsign(canvas, overlay, frameRect, photo.callsignFonts)),
     [overlay, frameRect, photo],
@@ -45,9 +53,7 @@ export function FramingCanvas({ photo, placement, overlay, frameRect }: FramingC
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={photoTransform}>
-        <Rect x={0} y={0} width={photoSize.width} height={photoSize.height}>
-          <ImageShader image={photo.image} tx="clamp" ty="clamp" sampling={PHOTO_SAMPLING} />
-        </Rect>
+        <Picture picture={photoPicture} />
       </Group>
       <Group clip={frameRect} invertClip>
         <Fill color={colors.scrim} />

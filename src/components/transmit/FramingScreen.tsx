@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FadeView } from '@/components/ui/FadeView';
 import { PillButton } from '@/components/ui/PillButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -9,6 +11,7 @@ import { useTransmitState, useTransmitter } from '@/context/TransmitContext';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLeaveAppGuard } from '@/hooks/useLeaveAppGuard';
 
+import { CallsignSheet } from './CallsignSheet';
 import { DraftOptions } from './DraftOptions';
 import { FramingArea } from './FramingArea';
 import { PlacementControls } from './PlacementControls';
@@ -18,6 +21,7 @@ export function FramingScreen() {
   const guardLeaveApp = useLeaveAppGuard();
   const photo = useTransmitState((state) => state.photo);
   const isLoadingPhoto = useTransmitState((state) => state.isLoadingPhoto);
+  const [isEditingCallsign, setIsEditingCallsign] = useState(false);
   const gap = useIsCompact() ? spacing.xs : spacing.md;
 
   const choosePhoto = () => guardLeaveApp(() => transmitter.choosePhoto());
@@ -38,14 +42,17 @@ export function FramingScreen() {
         }
       />
       <FramingArea />
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.controls}
-        contentContainerStyle={[styles.content, { gap }]}
-      >
-        {photo && <PlacementControls image={photo.image} />}
-        <DraftOptions />
+      <ScrollView alwaysBounceVertical={false} style={styles.controls}>
+        <FadeView
+          isVisible={!isEditingCallsign}
+          aria-hidden={isEditingCallsign}
+          style={[styles.content, { gap }, isEditingCallsign && styles.inert]}
+        >
+          {photo && <PlacementControls image={photo.image} />}
+          <DraftOptions onEditCallsign={() => setIsEditingCallsign(true)} />
+        </FadeView>
       </ScrollView>
+      <CallsignSheet isOpen={isEditingCallsign} onClose={() => setIsEditingCallsign(false)} />
     </Screen>
   );
 }
@@ -53,4 +60,5 @@ export function FramingScreen() {
 const styles = StyleSheet.create({
   controls: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.lg },
+  inert: { pointerEvents: 'box-only' },
 });

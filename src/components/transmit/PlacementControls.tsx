@@ -7,6 +7,7 @@ import { Slider } from '@/components/ui/Slider';
 import { spacing } from '@/constants/theme';
 import { useHaptics } from '@/context/HapticsContext';
 import { useTransmitState, useTransmitter } from '@/context/TransmitContext';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { FIT_MODE_LABELS, type FitMode } from '@/services/imaging/framing';
 import { computeMinScale, MAX_SCALE, resolvePlacement, scalePlacement } from '@/services/imaging/placement';
 import { getImageSize } from '@/services/imaging/rasterize';
@@ -22,6 +23,7 @@ const FIT_OPTIONS: SegmentOption<FitMode>[] = [
 export function PlacementControls({ image }: { image: SkImage }) {
   const transmitter = useTransmitter();
   const haptics = useHaptics();
+  const isCompact = useIsCompact();
   const mode = useTransmitState((state) => getMode(state.modeId));
   const draftPlacement = useTransmitState((state) => state.placement);
   const layout = { photoSize: getImageSize(image), frameSize: mode };
@@ -40,6 +42,11 @@ export function PlacementControls({ image }: { image: SkImage }) {
 
   return (
     <>
+      {!isCompact && (
+        <AppText variant="caption" color="textTertiary" isCentered isChrome style={styles.hint}>
+          Pinch to scale, drag to reposition
+        </AppText>
+      )}
       <SegmentedControl
         label="Framing"
         options={FIT_OPTIONS}
@@ -66,6 +73,7 @@ export function PlacementControls({ image }: { image: SkImage }) {
 }
 
 const styles = StyleSheet.create({
+  hint: { marginTop: spacing.xs },
   scaleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.lg },
   slider: { flex: 1 },
 });

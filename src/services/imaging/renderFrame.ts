@@ -1,38 +1,22 @@
 /** Composes the bitmap that is transmitted. */
-import {
-  FilterMode,
-  MipmapMode,
-  Skia,
-  TileMode,
-  type SkCanvas,
-  type SkImage,
-  type SkRect,
-  type SkSize,
-  type SkTypefaceFontProvider,
-} from '@shopify/react-native-skia';
+import { Skia, TileMode, type SkImage, type SkSize, type SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
 import { drawCallsign } from './callsign';
 import type { Framing } from './framing';
 import { computePhotoRect } from './placement';
 import { getImageSize, rasterizeOverBlack, readRgbaPixels } from './rasterize';
 
-/** Mipmaps prevent aliasing but blur. Drawing at twice the size and then averaging keeps the detail. */
-const SUPERSAMPLING_FACTOR = 2;
+/** In frame pixels. It halves the finest detail that the frame can show, and leaves 4% of detail twice as fine. */
+const LOW_PASS_SIGMA = 0.4;
+const CATMULL_ROM = { B: 0, C: 0.5 };
 
-/** Draws through a shader, because the native `drawImageRect` calls use a strict constraint, which disables mipmaps. */
-function drawScaledImage(canvas: SkCanvas, image: SkImage, bounds: SkRect, mipmapMode: MipmapMode): void {
-  const { width, height } = getImageSize(image);
-  const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmapMode);
+/** Removes the detail that would alias when `photo` is reduced by `reduction`. Mipmaps alone leave visible moiré. */
+function applyLowPass(photo: SkImage, reduction: number): SkImage {
+  // The photo's own pixels already provide the blur of a reduction of 1.
+  const sigma = LOW_PASS_SIGMA * Math.sqrt(Math.max(reduction ** 2 - 1, 0));
   const paint = Skia.Paint();
-  paint.setShader(shader);
-  canvas.save();
-  canvas.translate(bounds.x, bounds.y);
-  canvas.scale(bounds.width / width, bounds.height / height);
-  canvas.drawRect(Skia.XYWHRect(0, 0, width, height), paint);
-  canvas.restore();
-  // Both hold a reference to the image's pixels.
-  paint.dispose();
-  shader.dispose();
+  paint.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp));
+  return rasterizeOverBlack(getImageSize(photo), (canvas) => canvas.drawImage(photo, 0, 0, paint));
 }
 
 /** Returns opaque RGBA of `frameSize`. */
@@ -42,20 +26,15 @@ export function renderFrame(
   frameSize: SkSize,
   fonts: SkTypefaceFontProvider,
 ): Uint8Array {
-  const { width, height } = frameSize;
-  const photoRect = computePhotoRect(framing, { photoSize: getImageSize(photo), frameSize });
-  const supersampledSize = { width: width * SUPERSAMPLING_FACTOR, height: height * SUPERSAMPLING_FACTOR };
-
-  const supersampledFrame = rasterizeOverBlack(supersampledSize, (canvas) => {
-    canvas.scale(SUPERSAMPLING_FACTOR, SUPERSAMPLING_FACTOR);
-    drawScaledImage(canvas, photo, photoRect, MipmapMode.Linear);
+  const photoSize = getImageSize(photo);
+  const photoRect = computePhotoRect(framing, { photoSize, frameSize });
+  const filteredPhoto = applyLowPass(photo, photoSize.width / photoRect.width);
+  const frame = rasterizeOverBlack(frameSize, (canvas) => {
+    canvas.drawImageRectCubic(filteredPhoto, { x: 0, y: 0, ...photoSize }, photoRect, CATMULL_ROM.B, CATMULL_ROM.C);
     drawCallsign(canvas, framing, frameSize, fonts);
   });
-  const frame = rasterizeOverBlack(frameSize, (canvas) =>
-    drawScaledImage(canvas, supersampledFrame, { x: 0, y: 0, width, height }, MipmapMode.None),
-  );
   const pixels = readRgbaPixels(frame);
-  supersampledFrame.dispose();
+  filteredPhoto.dispose();
   frame.dispose();
   return pixels;
 }
