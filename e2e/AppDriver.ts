@@ -12,6 +12,8 @@ const SCREENSHOT_DIRECTORY = 'e2e/output/screenshots';
 const LAUNCH_TIMEOUT_MS = 240_000;
 /** Longer than any of the app's transitions. */
 const TRANSITION_TIMEOUT_MS = 700;
+/** The app ignores a tap that follows sooner at the same position. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Operates the preview as a user would. */
 export class AppDriver {
@@ -53,6 +55,7 @@ export class AppDriver {
 
   async tapButton(name: string | RegExp): Promise<void> {
     await this.page.getByRole('button', { name, exact: true }).click();
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   async openTab(name: string): Promise<void> {

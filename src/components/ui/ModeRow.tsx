@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radius, spacing } from '@/constants/theme';
 import { MODES, type Mode } from '@/sstv/modes';
@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { RadioRow } from './RadioRow';
 
 const DURATION_BAR_WIDTH = 44;
+/** In a narrower window, or with larger text, the mode's name needs the space of the duration bar. */
+const MIN_WIDTH_WITH_BAR = 360;
 const MAX_DURATION_S = Math.max(...MODES.map((mode) => mode.roundedDurationS));
 
 interface ModeRowProps {
@@ -17,6 +19,7 @@ interface ModeRowProps {
 }
 
 export function ModeRow({ mode, isSelected, onPress }: ModeRowProps) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <RadioRow
       aria-label={mode.name}
@@ -24,16 +27,18 @@ export function ModeRow({ mode, isSelected, onPress }: ModeRowProps) {
       isSelected={isSelected}
       onPress={onPress}
     >
-      <AppText variant="body" isChrome numberOfLines={2} style={styles.name}>
+      <AppText variant="body" isChrome style={styles.name}>
         {mode.name}
       </AppText>
       <AppText variant="monoSmall" color="textTertiary" isChrome>
         {formatDimensions(mode)}
       </AppText>
       <View style={styles.duration}>
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: (DURATION_BAR_WIDTH * mode.roundedDurationS) / MAX_DURATION_S }]} />
-        </View>
+        {width / fontScale >= MIN_WIDTH_WITH_BAR && (
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: (DURATION_BAR_WIDTH * mode.roundedDurationS) / MAX_DURATION_S }]} />
+          </View>
+        )}
         <AppText variant="monoMedium" isChrome style={styles.seconds}>
           {formatModeDuration(mode)}
         </AppText>
