@@ -13,11 +13,11 @@ function chooseFile(): Promise<File | null> {
 async function readReducedCopy(file: File): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(computeMaxPhotoSide(bitmap) / Math.max(bitmap.width, bitmap.height), 1);
-  const resizeWidth = Math.ceil(bitmap.width * scale);
-  const resizeHeight = Math.ceil(bitmap.height * scale);
-  const reducedBitmap = await createImageBitmap(bitmap, { resizeWidth, resizeHeight, resizeQuality: 'high' });
-  const canvas = new OffscreenCanvas(resizeWidth, resizeHeight);
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(reducedBitmap);
+  const canvas = new OffscreenCanvas(Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser provides no 2D context');
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   const png = await canvas.convertToBlob();
   return new Uint8Array(await png.arrayBuffer());
 }

@@ -5,11 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { colors, fontFamilies, maxFontScales, MIN_TOUCH_SIZE, radius, spacing, typography } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { MAX_OVERLAY_TEXT_LENGTH } from '@/services/imaging/framing';
 
 const HEIGHT = 52;
 
 export function CallsignField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
+  const { fontSize } = useIsCompact() ? typography.body : typography.monoLarge;
   return (
     <View style={styles.field}>
       <BottomSheetTextInput
@@ -27,7 +29,7 @@ export function CallsignField({ value, onChange }: { value: string; onChange: (v
         keyboardAppearance="dark"
         selectionColor={colors.accent}
         maxFontSizeMultiplier={maxFontScales.chrome}
-        style={[styles.input, value !== '' && styles.filledInput]}
+        style={[styles.input, { fontSize }, value !== '' && styles.filledInput]}
       />
       <AppText variant="monoSmall" color="textTertiary" isChrome>
         {`${value.length} / ${MAX_OVERLAY_TEXT_LENGTH}`}
@@ -56,7 +58,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     color: colors.textPrimary,
-    fontSize: typography.monoLarge.fontSize,
   },
   filledInput: { fontFamily: fontFamilies.monoBold },
   clearButton: {

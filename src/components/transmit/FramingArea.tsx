@@ -33,10 +33,10 @@ export function FramingArea() {
   const mode = useTransmitState((state) => getMode(state.modeId));
   const isCompact = useIsCompact();
   const [areaSize, handleLayout] = useLayoutSize();
-  const frameRect = computeFrameRect(areaSize, mode, isCompact ? spacing.md : spacing.xl);
+  const frameRect = computeFrameRect(areaSize, mode, isCompact ? spacing.sm : spacing.xl);
 
   return (
-    <View testID="framing-area" onLayout={handleLayout} style={styles.area}>
+    <View testID="framing-area" onLayout={handleLayout} style={[styles.area, isCompact && styles.compactArea]}>
       {photo && frameRect.width > 0 && <FramingEditor photo={photo} frameRect={frameRect} />}
       <FrameOutline rect={frameRect} hasPhoto={photo !== null}>
         {isLoadingPhoto && <LoadingOverlay />}
@@ -60,6 +60,7 @@ function LoadingOverlay() {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: 220, overflow: 'hidden' },
+  area: { flex: 1, minHeight: 200, overflow: 'hidden' },
+  compactArea: { marginBottom: spacing.sm },
   loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, backgroundColor: colors.scrim },
 });
