@@ -6,7 +6,7 @@ import { BASEBAND_RATE, SAMPLES_PER_MS } from './baseband';
 import type { BasebandHistory } from './BasebandHistory';
 import type { LineEstimate } from './lineEstimate';
 import { PictureRenderer } from './picture/PictureRenderer';
-import { convertRatioToSnrDb } from './ToneMeter';
+import { convertRatioToSnrDb, ToneMeter } from './ToneMeter';
 import type { LineTracker } from './tracking/LineTracker';
 import { assessSignalPresence } from './tracking/signalPresence';
 import { getPulseInterior } from './tracking/syncTrain';
@@ -23,9 +23,9 @@ const RECENT_SNR_LINE_COUNT = 6;
 /** A line is redrawn at once when the model has moved it by this much, as a timing step does. */
 const GROSS_TIMING_ERROR = 1 * SAMPLES_PER_MS;
 /** Smaller errors are corrected in all lines when these fractions of the picture have arrived. */
-const REVIEW_FRACTIONS = [1 / 16, 1 / 4, 1 / 2, 7 / 8];
+const REVIEW_FRACTIONS = [1 / 16, 1 / 4, 3 / 4];
 /** The least errors that show in a clean picture. Noise hides timing errors in proportion to the pulses' jitter. */
-const VISIBLE_TIMING_ERROR = 0.02 * SAMPLES_PER_MS;
+const VISIBLE_TIMING_ERROR = 0.06 * SAMPLES_PER_MS;
 const VISIBLE_ERROR_PER_JITTER = 0.5;
 const VISIBLE_TUNING_ERROR_HZ = 3;
 
@@ -37,6 +37,7 @@ export class Reception {
   private readonly renderer: PictureRenderer;
   /** The estimate with which each line was last given to the renderer. */
   private readonly drawnLines: LineEstimate[] = [];
+  private conditionedMeter: ToneMeter | null = null;
   private reviewCount = 0;
 
   constructor(
@@ -83,6 +84,7 @@ export class Reception {
   advance(): boolean {
     const { endIndex } = this.history;
     const previousRowCount = this.picture.rowCount;
+    this.refinePulses();
     if (this.tracker.advance(endIndex)) {
       this.redrawMovedLines();
       this.updateMeasurements();
@@ -108,6 +110,13 @@ export class Reception {
     this.updateExtent();
     if (!isConfirmed || picture.rowCount < MIN_KEPT_ROW_COUNT) return 'dropped';
     return isComplete ? 'complete' : 'partial';
+  }
+
+  private refinePulses(): void {
+    const source = this.renderer.conditionedBaseband;
+    if (!source) return;
+    this.conditionedMeter ??= new ToneMeter(this.history, source);
+    this.tracker.log.refinePulses(this.conditionedMeter, source.endIndex);
   }
 
   /** Lines with a missing pulse are shown until the timeout proves that the signal was gone. */

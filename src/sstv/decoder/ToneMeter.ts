@@ -3,6 +3,7 @@
  * Strength is a *tone ratio*: the fraction of a span's power that is in the tone. It is 1 for a pure tone and
  * `1 / countNoiseSamples(length)` on average for noise, whatever the audio level.
  */
+import type { SampleSource } from '../dsp/ComplexRingBuffer';
 import { CENTER_HZ } from '../tones';
 import { BASEBAND_RATE } from './baseband';
 import { type BasebandHistory, NARROW_BANDWIDTH_HZ } from './BasebandHistory';
@@ -58,7 +59,11 @@ export class ToneMeter {
   private readonly imagSums = new Float64Array(MAX_SPAN_LENGTH / SLIDING_HOP + 1);
   private readonly energySums = new Float64Array(MAX_SPAN_LENGTH / SLIDING_HOP + 1);
 
-  constructor(readonly history: BasebandHistory) {}
+  /** Phases are measured on `wide`, and ratios on the history's narrow band. */
+  constructor(
+    readonly history: BasebandHistory,
+    private readonly wide: SampleSource = history.wide,
+  ) {}
 
   measureRatio({ startIndex, length, frequencyHz }: ToneSpan): number {
     const count = Math.round(length);
@@ -90,7 +95,7 @@ export class ToneMeter {
     const firstIndex = Math.round(startIndex);
     const lastIndex = Math.round(startIndex + length);
     const count = lastIndex - firstIndex + 1;
-    this.history.wide.read(firstIndex, count, real, imag);
+    this.wide.read(firstIndex, count, real, imag);
     // Each sample stands for the half sample period on either side of it, of which the span covers a part at its ends.
     const firstWeight = firstIndex + 0.5 - startIndex;
     const lastWeight = startIndex + length - (lastIndex - 0.5);

@@ -6,6 +6,7 @@ import { measureParityMismatch } from '../tracking/lineParity';
 import {
   computeEvidence,
   getScore,
+  isToneContinued,
   measureSyncProfile,
   PULSE_SCORE,
   type SyncProfile,
@@ -29,11 +30,14 @@ export function traceFirstLine(meter: ToneMeter, train: SyncTrain, minIndex: num
   const scores: number[] = [];
   let first = { line: lastLine - 1, edgeIndex: getEdgeIndex(train, lastLine - 1) };
   let edgeIndex = getEdgeIndex(train, lastLine);
+  // One line's background serves for all, because a header raises that of the first line.
+  const { scorePerRatio } = measureSyncProfile(meter, geometry, edgeIndex, offsetHz);
   // The evidence of the lines before `first`. Its floor lets a train before a fade count afresh.
   let evidence = 0;
   for (let line = lastLine; edgeIndex - geometry.edgeOffset >= minIndex - START_TOLERANCE; line--) {
-    const profile = measureSyncProfile(meter, geometry, edgeIndex, offsetHz);
-    const score = scorePulse(profile, edgeIndex, geometry.pulseLength);
+    const profile = { ...measureSyncProfile(meter, geometry, edgeIndex, offsetHz), scorePerRatio };
+    const isHeaderBit = isToneContinued(profile, edgeIndex, geometry.pulseLength);
+    const score = isHeaderBit ? 0 : getScore(profile, edgeIndex);
     if (line >= 0) scores.push(score);
     const lineEvidence = computeEvidence(score, Math.max(PULSE_SCORE, MISSING_FRACTION * computeMedian(scores)));
     if (lineEvidence > 0) edgeIndex += TRACKING_GAIN * findPeakShift(profile, edgeIndex);
@@ -48,13 +52,6 @@ export function traceFirstLine(meter: ToneMeter, train: SyncTrain, minIndex: num
   const isVerifiedStartOdd = computeSum(verifiedLines.map((line) => measureParityMismatch(meter, train, line))) > 0;
   const skippedLineCount = Math.abs(first.line + Number(isVerifiedStartOdd)) % geometry.mode.lineLayouts.length;
   return rebaseTrain({ ...train, edgeIndex: first.edgeIndex, period }, skippedLineCount);
-}
-
-/** Returns 0 when the tone continues after the edge, as it does in the bits of a header. */
-function scorePulse(profile: SyncProfile, edgeIndex: number, pulseLength: number): number {
-  const score = getScore(profile, edgeIndex);
-  const followingScore = getScore(profile, edgeIndex + pulseLength + SLIDING_HOP);
-  return followingScore > Math.max(PULSE_SCORE, score / 2) ? 0 : score;
 }
 
 function findPeakShift(profile: SyncProfile, edgeIndex: number): number {

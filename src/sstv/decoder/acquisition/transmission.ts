@@ -45,8 +45,14 @@ export function createHeaderlessTransmission(meter: ToneMeter, train: SyncTrain)
   return { tracker: new LineTracker(meter, train, false), header: null };
 }
 
-export function hasLineSync({ tracker }: Transmission): boolean {
-  return tracker.presence.isConfirmed && !tracker.presence.isLost;
+/** Chance tones can resemble a noisy header, so that also needs pulses about as strong as itself. */
+function isConfirmed({ tracker, header }: Transmission): boolean {
+  const minStrength = header && !header.isClear ? COMPARABLE_STRENGTH_FACTOR * header.toneRatio : 0;
+  return tracker.presence.isConfirmed && tracker.measureStrength() >= minStrength;
+}
+
+export function hasLineSync(transmission: Transmission): boolean {
+  return !transmission.tracker.presence.isLost && isConfirmed(transmission);
 }
 
 /** Returns whether `candidate` may start a picture while none is open. A clear header needs no confirmation. */
@@ -54,8 +60,9 @@ export function canStart(candidate: Transmission): boolean {
   return hasLineSync(candidate) || (candidate.header?.isClear === true && !candidate.tracker.presence.isLost);
 }
 
-export function isObsolete({ tracker }: Transmission): boolean {
-  return tracker.isFinished || (!tracker.presence.isConfirmed && tracker.pulses.length > MAX_UNCONFIRMED_LINE_COUNT);
+export function isObsolete(candidate: Transmission): boolean {
+  const { isFinished, pulses } = candidate.tracker;
+  return isFinished || (pulses.length > MAX_UNCONFIRMED_LINE_COUNT && !isConfirmed(candidate));
 }
 
 function isStronger(second: LineTracker, first: LineTracker): boolean {

@@ -37,6 +37,8 @@ const WIDTH_TOLERANCE = 1.5 * SAMPLES_PER_MS;
 /** The least power in the video band, relative to that of the sync tone. De-emphasis and speakers weaken video. */
 const MIN_VIDEO_FRACTION = 0.5;
 const VIDEO_MARGIN_HZ = 100;
+/** Long enough to resolve the middle of the guard band from both sync and black. */
+const GUARD_FILTER_LENGTH = 10 * SAMPLES_PER_MS;
 
 /** Returns `candidate` with refined timing and tuning, or null when it is not line sync. */
 export function verifyTrain(meter: ToneMeter, analyzer: SpectrumAnalyzer, candidate: SyncTrain): SyncTrain | null {
@@ -55,6 +57,7 @@ export function verifyTrain(meter: ToneMeter, analyzer: SpectrumAnalyzer, candid
   const shape = averageProfiles(profiles);
   const isSync =
     hasOneShortPulse(train, shape) &&
+    skipsGuardBand(meter, train, shape) &&
     isLowestTone(meter, train, shape) &&
     measureVideoRatio(analyzer, train) >= MIN_VIDEO_FRACTION * computeMean(pulseRatios);
   return isSync ? train : null;
@@ -94,11 +97,20 @@ function hasOneShortPulse({ geometry }: SyncTrain, shape: number[]): boolean {
   return isHigh[shape.length >> 1] && width <= MAX_WIDTH_PER_PULSE * geometry.pulseLength + WIDTH_TOLERANCE;
 }
 
-/** Fails for a sweep, and for a dark stripe in a picture of any mode: both have pulses at a lower frequency. */
+function hasComparablePulse(meter: ToneMeter, otherTrain: SyncTrain, shape: number[]): boolean {
+  return Math.max(...averageProfiles(measureProfiles(meter, otherTrain))) >= SECOND_PULSE_FRACTION * Math.max(...shape);
+}
+
+/** Fails for a sweep, which passes through the frequencies between sync and black where a picture jumps over them. */
+function skipsGuardBand(meter: ToneMeter, train: SyncTrain, shape: number[]): boolean {
+  const geometry = { ...train.geometry, pulseLength: GUARD_FILTER_LENGTH };
+  return !hasComparablePulse(meter, { ...train, geometry, offsetHz: train.offsetHz + (BLACK_HZ - SYNC_HZ) / 2 }, shape);
+}
+
+/** Fails for a dark stripe in a picture of any mode, whose real sync pulses are lower. */
 function isLowestTone(meter: ToneMeter, train: SyncTrain, shape: number[]): boolean {
   const lowerTrain = { ...train, offsetHz: train.offsetHz - (BLACK_HZ - SYNC_HZ) };
-  const lowerShape = averageProfiles(measureProfiles(meter, lowerTrain));
-  if (Math.max(...lowerShape) >= SECOND_PULSE_FRACTION * Math.max(...shape)) return false;
+  if (hasComparablePulse(meter, lowerTrain, shape)) return false;
   const probes = createRange(0, Math.floor(((VERIFIED_LINE_COUNT - 1) * train.period) / PROBE_LENGTH));
   const hits = probes.filter((probe) =>
     probeSyncPulse(meter, train.edgeIndex + probe * PROBE_LENGTH, lowerTrain.offsetHz),

@@ -1,7 +1,8 @@
 /** The fitted position and tuning of every line of a transmission. */
 import { computeMedian } from '../../dsp/listMath';
 import { SAMPLES_PER_MS } from '../baseband';
-import type { Pulse } from './measurePulse';
+import { MIN_PEAK_RATIO, type Pulse } from './measurePulse';
+import { findNearestBeat } from './syncEdge';
 import { PULSE_SCORE } from './syncProfile';
 import type { SyncGeometry, SyncTrain } from './syncTrain';
 import { TrendFit, type TrendOptions } from './TrendFit';
@@ -29,7 +30,7 @@ const TUNING_OPTIONS: TrendOptions = {
 export class LineModel {
   readonly timing = new TrendFit(TIMING_OPTIONS);
   private readonly tuning = new TrendFit(TUNING_OPTIONS);
-  private readonly geometry: SyncGeometry;
+  readonly geometry: SyncGeometry;
   /** The error of the pulses' frequency. Echo biases a short pulse, but not the header's long tones. */
   private tuningBiasHz = 0;
 
@@ -80,14 +81,18 @@ export class LineModel {
     this.tuning.addStep(firstLine, offsetHz + this.tuningBiasHz);
   }
 
-  fit(pulses: Pulse[], hasSignal: boolean[]): void {
+  fit(pulses: readonly Pulse[], hasSignal: boolean[]): void {
     const ratios = pulses.map((pulse, line) => (hasSignal[line] && pulse.score > PULSE_SCORE ? pulse.toneRatio : 0));
     const typicalRatio = computeMedian(ratios.filter((ratio) => ratio > 0));
     if (typicalRatio === 0) return;
     const weights = ratios.map((ratio) => Math.min(1, ratio / typicalRatio) ** 2);
     const { period } = this.geometry;
+    // A weak pulse gives its edge only to within a beat. Choosing the beat afresh keeps early errors out of the fit.
+    const edgeIndices = pulses.map(({ edgeIndex, toneRatio }, line) =>
+      toneRatio < MIN_PEAK_RATIO ? findNearestBeat(edgeIndex, this.getEdgeIndex(line)) : edgeIndex,
+    );
     this.timing.update(
-      pulses.map((pulse, line) => pulse.edgeIndex - line * period),
+      edgeIndices.map((edgeIndex, line) => edgeIndex - line * period),
       weights,
     );
     this.tuning.update(

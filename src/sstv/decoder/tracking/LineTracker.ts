@@ -6,20 +6,15 @@
 import { computeMean } from '../../dsp/listMath';
 import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
 import type { ToneMeter } from '../ToneMeter';
-import { alignTrain, type ShiftRange } from './alignTrain';
 import { LineModel } from './LineModel';
-import { findParityError, measureParityMismatch } from './lineParity';
-import { measurePulse, type Pulse } from './measurePulse';
+import { findParityError } from './lineParity';
+import type { Pulse } from './measurePulse';
+import { PulseLog } from './PulseLog';
+import { ALIGNMENT_LINE_COUNTS, realignTrain, refutesPeriod } from './realignTrain';
 import { assessSignalPresence } from './signalPresence';
-import { measureSyncProfile, type SyncProfile } from './syncProfile';
 import { computeEdgeError, type SyncGeometry, type SyncTrain } from './syncTrain';
 import { findBeatSlip, findTimingStep } from './timingStep';
 
-/** Transmitters omit a 20 ms starting sync, or send the first pulse up to 60 ms late. */
-const FIRST_PULSE_SHIFTS: ShiftRange = { min: -30 * SAMPLES_PER_MS, max: 70 * SAMPLES_PER_MS };
-/** Line counts at which an unconfirmed train is aligned afresh. A weak signal needs the later ones. */
-const ALIGNMENT_LINE_COUNTS = [1, 2, 3, 4, 6, 8, 12, 16, 24, 32];
-const PROFILE_COUNT = Math.max(...ALIGNMENT_LINE_COUNTS);
 /** Enough lines to find a timing step at −3 dB SNR. */
 const STEP_SEARCH_LINE_COUNT = 12;
 /** Pulses this close to the prediction are on the same line timing. */
@@ -34,13 +29,10 @@ const MAX_LINES_PER_STEP = 6;
 export class LineTracker {
   readonly geometry: SyncGeometry;
   readonly model: LineModel;
-  readonly pulses: Pulse[] = [];
+  readonly log: PulseLog;
   presence = assessSignalPresence([]);
   /** Set when a later header announces a transmission whose pulses must not be mistaken for a timing step. */
   hasCompetitor = false;
-  private readonly parityMismatches: number[] = [];
-  /** Indexed by line. Only the latest `PROFILE_COUNT` are kept. */
-  private readonly profiles = new Map<number, SyncProfile>();
   private lastStep = { firstLine: 0, shift: 0 };
 
   constructor(
@@ -50,6 +42,12 @@ export class LineTracker {
   ) {
     this.geometry = initialTrain.geometry;
     this.model = new LineModel(initialTrain, hasHeader ? initialTrain.offsetHz : null);
+    this.log = new PulseLog(meter, this.model);
+  }
+
+  /** One per line so far, whether or not the line had signal. */
+  get pulses(): readonly Pulse[] {
+    return this.log.pulses;
   }
 
   get isFinished(): boolean {
@@ -79,8 +77,10 @@ export class LineTracker {
   advance(endIndex: number): boolean {
     let count = 0;
     for (; count < MAX_LINES_PER_STEP && this.hasNextLine(endIndex); count++) {
-      this.measureNextLine();
-      this.correctModel(endIndex);
+      this.log.measureNextLine();
+      this.correctPeriod();
+      this.correctPhase();
+      this.correctParity(endIndex);
       this.refit();
     }
     return count > 0;
@@ -124,51 +124,48 @@ export class LineTracker {
     return !this.isFinished && this.getLineStartIndex(this.pulses.length) + this.geometry.period <= endIndex;
   }
 
-  private measureNextLine(): void {
-    const { meter, geometry, model } = this;
-    const lineIndex = this.pulses.length;
-    const predicted = { edgeIndex: model.getEdgeIndex(lineIndex), offsetHz: model.getOffsetHz(lineIndex) };
-    const profile = measureSyncProfile(meter, geometry, predicted.edgeIndex, predicted.offsetHz);
-    this.profiles.set(lineIndex, profile);
-    this.profiles.delete(lineIndex - PROFILE_COUNT);
-    this.pulses.push(measurePulse(meter, geometry, profile, predicted));
-    this.parityMismatches.push(measureParityMismatch(meter, model.getTrain(lineIndex), lineIndex));
-  }
-
-  private remeasureLines(firstLine: number, endIndex: number): void {
+  private remeasureLines(firstLine: number, endIndex = Infinity): void {
     const lineCount = this.pulses.length;
-    this.pulses.length = firstLine;
-    this.parityMismatches.length = firstLine;
-    this.profiles.forEach((_, lineIndex) => lineIndex >= firstLine && this.profiles.delete(lineIndex));
-    while (this.pulses.length < lineCount && this.hasNextLine(endIndex)) this.measureNextLine();
+    this.log.truncate(firstLine);
+    while (this.pulses.length < lineCount && this.hasNextLine(endIndex)) this.log.measureNextLine();
   }
 
-  private correctModel(endIndex: number): void {
-    if (this.hasHeader && !this.presence.isConfirmed && ALIGNMENT_LINE_COUNTS.includes(this.pulses.length)) {
-      this.model.reset(alignTrain(this.initialTrain, [...this.profiles.values()], FIRST_PULSE_SHIFTS));
-      this.remeasureLines(0, Infinity);
+  private correctPeriod(): void {
+    if (!ALIGNMENT_LINE_COUNTS.includes(this.pulses.length)) return;
+    const { isConfirmed, isLost } = this.presence;
+    const isSearching = this.hasHeader && !isConfirmed;
+    if (!isSearching && (isLost || this.pulses.length < MIN_REFIT_LINE_COUNT)) return;
+    const lines = this.log.listLatestLines();
+    const aligned = realignTrain(this.initialTrain, lines);
+    if (isSearching || refutesPeriod(aligned, lines, this.model.period)) {
+      this.model.reset(aligned);
+      this.remeasureLines(0);
     }
-    const latestLines = [...this.profiles].map(([lineIndex, profile]) => ({
-      profile,
-      edgeIndex: this.model.getEdgeIndex(lineIndex),
-    }));
-    const maxShift = !this.hasCompetitor && this.gapS < MAX_STEP_GAP_S ? Infinity : SAME_TIMING_SHIFT;
+  }
+
+  private correctPhase(): void {
+    const lines = this.log.listLatestLines();
+    const { signalEndIndex, geometry } = this;
     const step =
-      findTimingStep(latestLines.slice(-STEP_SEARCH_LINE_COUNT), maxShift, this.presence.recentScore) ??
-      findBeatSlip(latestLines);
-    if (step) this.applyStep(this.pulses.length - step.lineCount, step.shift, Infinity);
-
-    const wrongLine = findParityError(this.parityMismatches);
-    if (wrongLine !== null) {
-      // The pulses fix a step only to within whole periods. A wrong parity means that it went the other way.
-      const { firstLine, shift } = this.lastStep;
-      const followsStep = wrongLine - firstLine < STEP_SEARCH_LINE_COUNT && shift !== 0;
-      const direction = followsStep && shift < 0 ? 1 : -1;
-      this.applyStep(followsStep ? Math.min(firstLine, wrongLine) : wrongLine, direction * this.model.period, endIndex);
-    }
+      findTimingStep(lines.slice(-STEP_SEARCH_LINE_COUNT), {
+        maxShift: !this.hasCompetitor && this.gapS < MAX_STEP_GAP_S ? Infinity : SAME_TIMING_SHIFT,
+        pulseLength: geometry.pulseLength,
+        recentRatio: this.measureStrength(signalEndIndex - STEP_SEARCH_LINE_COUNT * geometry.period, signalEndIndex),
+      }) ?? findBeatSlip(lines);
+    if (step) this.applyStep(this.pulses.length - step.lineCount, step.shift);
   }
 
-  private applyStep(firstLine: number, shift: number, endIndex: number): void {
+  /** The pulses fix a step only to within whole periods. A wrong parity after it means that it went the other way. */
+  private correctParity(endIndex: number): void {
+    const wrongLine = findParityError(this.log.parityMismatches);
+    if (wrongLine === null) return;
+    const { firstLine, shift } = this.lastStep;
+    const followsStep = wrongLine - firstLine < STEP_SEARCH_LINE_COUNT && shift !== 0;
+    const direction = followsStep && shift < 0 ? 1 : -1;
+    this.applyStep(followsStep ? Math.min(firstLine, wrongLine) : wrongLine, direction * this.model.period, endIndex);
+  }
+
+  private applyStep(firstLine: number, shift: number, endIndex = Infinity): void {
     this.lastStep = { firstLine, shift };
     this.model.shiftTiming(firstLine, shift);
     this.remeasureLines(firstLine, endIndex);
@@ -176,7 +173,7 @@ export class LineTracker {
 
   private refit(): void {
     this.presence = assessSignalPresence(this.pulses.map((pulse) => pulse.score));
-    if (this.hasHeader || this.pulses.length >= MIN_REFIT_LINE_COUNT)
-      this.model.fit(this.pulses, this.presence.hasSignal);
+    if (!this.hasHeader && this.pulses.length < MIN_REFIT_LINE_COUNT) return;
+    this.model.fit(this.pulses, this.presence.hasSignal);
   }
 }

@@ -8,11 +8,13 @@ import { getPulseInterior, type SyncGeometry } from './syncTrain';
 /** Larger errors are timing steps, which need several lines of evidence. */
 const SEARCH_RADIUS = 4 * SAMPLES_PER_MS;
 /** Below this tone ratio (about 1 dB SNR) the matched filter's peak is noisier than the prediction. */
-const MIN_PEAK_RATIO = 0.55;
+export const MIN_PEAK_RATIO = 0.55;
 /** The peak's least gain over the prediction. The first pulse has a plateau, because the stop bit precedes it. */
 const MIN_PEAK_GAIN = 1.12;
 
 export interface Pulse {
+  /** The matched filter's estimate, from which `edgeIndex` is measured. */
+  peakEdgeIndex: number;
   edgeIndex: number;
   offsetHz: number;
   /** The score at the predicted position. */
@@ -32,6 +34,13 @@ function findPeakEdge(profile: SyncProfile, predictedEdgeIndex: number): number 
   return getRatio(profile, peakEdgeIndex) >= minRatio ? peakEdgeIndex : predictedEdgeIndex;
 }
 
+/** Measures the edge and the frequency of `pulse` again, with a meter on a cleaner copy of the signal. */
+export function refinePulse(meter: ToneMeter, geometry: SyncGeometry, pulse: Pulse, offsetHz: number): Pulse {
+  const edgeIndex = measureSyncEdge(meter, geometry, pulse.peakEdgeIndex, offsetHz);
+  const interior = getPulseInterior(geometry, pulse.peakEdgeIndex, offsetHz);
+  return { ...pulse, edgeIndex, offsetHz: offsetHz + meter.measureFrequencyErrorHz([interior]) };
+}
+
 export function measurePulse(
   meter: ToneMeter,
   geometry: SyncGeometry,
@@ -41,6 +50,7 @@ export function measurePulse(
   const peakEdgeIndex = findPeakEdge(profile, predicted.edgeIndex);
   const interior = getPulseInterior(geometry, peakEdgeIndex, predicted.offsetHz);
   return {
+    peakEdgeIndex,
     edgeIndex: measureSyncEdge(meter, geometry, peakEdgeIndex, predicted.offsetHz),
     offsetHz: predicted.offsetHz + meter.measureFrequencyErrorHz([interior]),
     score: getScore(profile, predicted.edgeIndex),

@@ -17,6 +17,11 @@ const MAX_SYNC_LENGTH = 4.5 * SAMPLES_PER_MS;
 const PORCH_GUARD_LENGTH = 0.15 * SAMPLES_PER_MS;
 const ITERATION_COUNT = 2;
 
+/** Returns the index nearest to `referenceIndex` that is a whole number of beats from `edgeIndex`. */
+export function findNearestBeat(edgeIndex: number, referenceIndex: number): number {
+  return edgeIndex - BEAT_LENGTH * Math.round((edgeIndex - referenceIndex) / BEAT_LENGTH);
+}
+
 /** Returns the edge within about half a beat of `approximateEdgeIndex`. */
 export function measureSyncEdge(
   meter: ToneMeter,
@@ -35,8 +40,7 @@ export function measureSyncEdge(
     });
     const porch = meter.correlate({ startIndex: edgeIndex, length: porchLength, frequencyHz: BLACK_HZ + offsetHz });
     const phaseDifference = Math.atan2(sync.imag, sync.real) - Math.atan2(porch.imag, porch.real);
-    const error = phaseDifference / RADIANS_PER_SAMPLE - edgeIndex;
-    edgeIndex += error - BEAT_LENGTH * Math.round(error / BEAT_LENGTH);
+    edgeIndex = findNearestBeat(phaseDifference / RADIANS_PER_SAMPLE, edgeIndex);
   }
   return edgeIndex;
 }

@@ -13,6 +13,8 @@ export const PULSE_SCORE = 2.5;
 const MAX_LINE_EVIDENCE = 6;
 /** The total evidence that establishes a sync train: three strong pulses, or about eight at −3 dB SNR. */
 export const TRAIN_EVIDENCE = 16;
+/** Noise reaches this score on one line in thirty. */
+const CONTINUED_TONE_SCORE = 3.5;
 /** The least mean of a line, relative to that of noise. Without it, clean video's leakage would score as pulses. */
 const MIN_BACKGROUND = 0.6;
 
@@ -49,6 +51,11 @@ export function getRatio({ firstEdgeIndex, ratios }: SyncProfile, edgeIndex: num
 
 export function getScore(profile: SyncProfile, edgeIndex: number): number {
   return getRatio(profile, edgeIndex) * profile.scorePerRatio;
+}
+
+/** Returns whether the tone that ends at `edgeIndex` is also present `distance` samples away, unlike a sync pulse. */
+export function isToneContinued(profile: SyncProfile, edgeIndex: number, distance: number): boolean {
+  return getScore(profile, edgeIndex + distance) > Math.max(CONTINUED_TONE_SCORE, getScore(profile, edgeIndex) / 2);
 }
 
 /** Returns roughly the log-likelihood ratio of a pulse against none. */

@@ -2,12 +2,21 @@
 
 import { SLIDING_HOP } from '../ToneMeter';
 import { BEAT_LENGTH } from './syncEdge';
-import { computeEvidence, getScore, PULSE_SCORE, type SyncProfile, TRAIN_EVIDENCE } from './syncProfile';
+import {
+  computeEvidence,
+  getScore,
+  isToneContinued,
+  PULSE_SCORE,
+  type SyncProfile,
+  TRAIN_EVIDENCE,
+} from './syncProfile';
 
 /** Pulses elsewhere count only where they are this much stronger than at the predicted position. */
 const MIN_SCORE_RATIO = 1.4;
-/** A step does not weaken the pulses, so they must keep this fraction of their score. */
-const MIN_RETAINED_FRACTION = 0.35;
+/** A step does not weaken the pulses, so they must keep this fraction of their tone ratio. */
+const MIN_RETAINED_FRACTION = 0.4;
+/** At this distance a sync pulse's score has fallen to a sixteenth. */
+const FLANK_DISTANCE_PER_PULSE = 0.75;
 /** A slip shows as a small gain of score over many lines. */
 const MIN_SLIP_LINE_COUNT = 8;
 const MIN_SLIP_SCORE_RATIO = 1.12;
@@ -26,11 +35,26 @@ export interface TimingStep {
   lineCount: number;
 }
 
-/** Tests every shift of up to `maxShift` samples on the latest `lines`, and returns the one with the most evidence. */
-export function findTimingStep(lines: PredictedLine[], maxShift: number, recentScore: number): TimingStep | null {
+interface StepCriteria {
+  /** In baseband samples, like `pulseLength`. */
+  maxShift: number;
+  pulseLength: number;
+  /** The pulses' tone ratio before the step. */
+  recentRatio: number;
+}
+
+/** Tests every allowed shift on the latest `lines`, and returns the one with the most evidence. */
+export function findTimingStep(
+  lines: PredictedLine[],
+  { maxShift, recentRatio, pulseLength }: StepCriteria,
+): TimingStep | null {
   const newestFirst = [...lines].reverse();
   const thresholds = newestFirst.map(({ profile, edgeIndex }) =>
-    Math.max(PULSE_SCORE, MIN_RETAINED_FRACTION * recentScore, MIN_SCORE_RATIO * getScore(profile, edgeIndex)),
+    Math.max(
+      PULSE_SCORE,
+      MIN_RETAINED_FRACTION * recentRatio * profile.scorePerRatio,
+      MIN_SCORE_RATIO * getScore(profile, edgeIndex),
+    ),
   );
   let bestStep: TimingStep | null = null;
   let bestExcess = 0;
@@ -40,7 +64,7 @@ export function findTimingStep(lines: PredictedLine[], maxShift: number, recentS
     // Unlike the evidence, the excess is not capped, so it peaks at the exact shift.
     let excess = 0;
     for (let age = 0; age < newestFirst.length && evidence > -PULSE_SCORE; age++) {
-      const score = getScore(newestFirst[age].profile, newestFirst[age].edgeIndex + shift);
+      const score = scoreShortPulse(newestFirst[age].profile, newestFirst[age].edgeIndex + shift, pulseLength);
       evidence += computeEvidence(score, thresholds[age]);
       excess += score - thresholds[age];
       if (evidence >= TRAIN_EVIDENCE && excess > bestExcess) {
@@ -66,6 +90,13 @@ export function findBeatSlip(lines: PredictedLine[]): TimingStep | null {
     if (best.lineCount >= MIN_SLIP_LINE_COUNT) return { shift, lineCount: best.lineCount };
   }
   return null;
+}
+
+/** Returns 0 for a tone that is much longer than the mode's pulse, such as a teleprinter's bit. */
+function scoreShortPulse(profile: SyncProfile, edgeIndex: number, pulseLength: number): number {
+  const distance = FLANK_DISTANCE_PER_PULSE * pulseLength;
+  const isLong = isToneContinued(profile, edgeIndex, -distance) || isToneContinued(profile, edgeIndex, distance);
+  return isLong ? 0 : getScore(profile, edgeIndex);
 }
 
 function listPulseShifts({ profile, edgeIndex }: PredictedLine, minScore: number): number[] {
