@@ -15,8 +15,8 @@ const END_TOLERANCE = 10 * SAMPLES_PER_MS;
 
 export class SstvDecoder {
   private readonly history = new BasebandHistory();
-  private readonly analyzer = new SpectrumAnalyzer(this.history.narrow);
-  private readonly finder = new TransmissionFinder(new ToneMeter(this.history), this.analyzer, () =>
+  private readonly analyzer = new SpectrumAnalyzer(this.history.wide);
+  private readonly finder = new TransmissionFinder(new ToneMeter(this.history), () =>
     this.events.push({ type: 'unknownVis' }),
   );
   private readonly downconverter: Downconverter;

@@ -1,6 +1,6 @@
 /** Finds transmissions by their line timing alone, in every mode and at every tuning offset. */
 import { BASEBAND_RATE } from '../baseband';
-import type { SpectrumAnalyzer } from '../SpectrumAnalyzer';
+import { SpectrumAnalyzer } from '../SpectrumAnalyzer';
 import type { ToneMeter } from '../ToneMeter';
 import { rebaseTrain, SYNC_GEOMETRIES, type SyncGeometry, type SyncTrain } from '../tracking/syncTrain';
 import { SyncFolder } from './SyncFolder';
@@ -16,13 +16,15 @@ const MAX_VERIFIED_PEAK_COUNT = 2;
 
 export class SyncSearch {
   private readonly searches = SYNC_GEOMETRIES.map((geometry) => ({ folder: new SyncFolder(geometry), dueIndex: 0 }));
+  private readonly analyzer: SpectrumAnalyzer;
   private readonly contrasts = new Float32Array(BIN_COUNT);
 
   constructor(
     private readonly bank: ToneBank,
     private readonly meter: ToneMeter,
-    private readonly analyzer: SpectrumAnalyzer,
-  ) {}
+  ) {
+    this.analyzer = new SpectrumAnalyzer(meter.history.narrow);
+  }
 
   /** Processes the bank's latest frame. */
   processFrame(): void {

@@ -4,7 +4,6 @@
  */
 import type { ModeId } from '../../modes';
 import { BASEBAND_RATE } from '../baseband';
-import type { SpectrumAnalyzer } from '../SpectrumAnalyzer';
 import type { ToneMeter } from '../ToneMeter';
 import type { LineTracker } from '../tracking/LineTracker';
 import type { SyncGeometry } from '../tracking/syncTrain';
@@ -43,12 +42,11 @@ export class TransmissionFinder {
 
   constructor(
     private readonly meter: ToneMeter,
-    analyzer: SpectrumAnalyzer,
     private readonly onUnknownHeader: () => void,
   ) {
     this.bank = new ToneBank(meter.history.narrow);
     this.headerDetector = new HeaderDetector(this.bank, meter);
-    this.syncSearch = new SyncSearch(this.bank, meter, analyzer);
+    this.syncSearch = new SyncSearch(this.bank, meter);
   }
 
   setFixedMode(modeId: ModeId | null): void {

@@ -23,6 +23,8 @@ const SAME_TIMING_SHIFT = 12 * SAMPLES_PER_MS;
 const MAX_STEP_GAP_S = 4;
 /** A train found by its line timing is more exact than a fit to fewer lines than this. */
 const MIN_REFIT_LINE_COUNT = 6;
+/** Below this tone ratio (2 dB SNR), a fit can settle on a wrong period. */
+const WEAK_RATIO = 0.62;
 /** Bounds the work of one decoder step after a late lock. */
 const MAX_LINES_PER_STEP = 6;
 
@@ -134,7 +136,8 @@ export class LineTracker {
     if (!ALIGNMENT_LINE_COUNTS.includes(this.pulses.length)) return;
     const { isConfirmed, isLost } = this.presence;
     const isSearching = this.hasHeader && !isConfirmed;
-    if (!isSearching && (isLost || this.pulses.length < MIN_REFIT_LINE_COUNT)) return;
+    const isWeak = !isLost && this.pulses.length >= MIN_REFIT_LINE_COUNT && this.measureStrength() < WEAK_RATIO;
+    if (!isSearching && !isWeak) return;
     const lines = this.log.listLatestLines();
     const aligned = realignTrain(this.initialTrain, lines);
     if (isSearching || refutesPeriod(aligned, lines, this.model.period)) {
