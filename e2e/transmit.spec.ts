@@ -137,6 +137,6 @@ test('plays the audio, and warns about a low system volume', async ({ page, app 
   await app.tapButton('Play');
 
   await expect(page.getByText('System volume is below 50%')).toBeVisible();
-  await expect(page.getByText(/^0:2\d \/ 0:37$/)).toBeVisible();
+  await expect(page.getByText(/^0:2\d \/ 0:37$/)).toBeVisible({ timeout: 37_000 });
   await app.takeScreenshot('transmit-playing');
 });

@@ -4,9 +4,10 @@ import { WaveFile } from 'wavefile';
 
 import { advanceTime, pressButton, pressRole } from '../interactions';
 import { playWav, pressAndSettle } from '../receive/receiveActions';
-import { createHeader, createRows, decodePng, measureError } from '../receive/receiveSignals';
+import { createHeader, createRows } from '../receive/receiveSignals';
 import { launchApp, renderApp } from '../renderApp';
 import { createPng } from '../transmit/createPng';
+import { measurePngError } from '../transmit/measurePngError';
 import {
   generateAudio,
   getPhotoColor,
@@ -58,8 +59,7 @@ it('acceptance check 9: the exported WAV is received as Martin M1 and matches th
   const expectedPng = createPng(320, 256, (x, y) =>
     y < 48 || y >= 208 ? [0, 0, 0] : getPhotoColor(x / 2, (y - 48) / 2),
   );
-  const receivedPixels = decodePng(services.fileStore.readBytes(reception.imagePath)).data;
-  expect(measureError(receivedPixels, decodePng(expectedPng).data, 0, 256)).toBeLessThan(2);
+  expect(measurePngError(services.fileStore.readBytes(reception.imagePath), expectedPng)).toBeLessThan(2);
 });
 
 describe('choosing a photo', () => {
