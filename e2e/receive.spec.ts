@@ -71,6 +71,7 @@ test('resumes a picture after a fade', async ({ page, app }) => {
   await app.takeScreenshot('receive-signal-lost');
 
   await waitForText(page, 'Complete');
+  await waitForText(page, 'Saved in History');
   await app.takeScreenshot('receive-result-after-fade');
 });
 

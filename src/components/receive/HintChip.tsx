@@ -18,6 +18,7 @@ const MIN_DURATION_MS = 2000;
 
 const HINTS: Record<Hint, { icon: IconName; color: ColorName; title?: string; advice: string }> = {
   unsaved: { icon: 'alert-circle', color: 'warning', title: STORAGE_ERROR_TITLE, advice: 'Retry' },
+  // The stop reason replaces this advice, which shows only when the hint outlasts its reason.
   stopped: { icon: 'mic-off-outline', color: 'warning', title: 'Stopped', advice: 'Starting again' },
   deleted: { icon: 'trash-outline', color: 'warning', title: 'Deleted', advice: 'This picture won’t be kept' },
   silent: { icon: 'mic-off-outline', color: 'warning', advice: 'The microphone is silent' },

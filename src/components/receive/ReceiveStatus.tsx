@@ -48,8 +48,8 @@ function RemainingTime() {
 
 function getDetail({ phase, mode, visCode, rowCount, stopReason, hasUnknownVis, fixedModeId }: ReceiverState): string {
   if (phase === 'receiving') return visCode === null ? 'From line sync' : `VIS ${visCode}`;
-  if (mode) return getResultTitle(rowCount === mode.height);
   if (stopReason) return STOP_REASON_TEXTS[stopReason].summary;
+  if (mode) return getResultTitle(rowCount === mode.height);
   if (phase !== 'listening' || hasUnknownVis) return 'No mode detected';
   return fixedModeId ? 'Waiting for line sync' : 'Waiting for a VIS header';
 }

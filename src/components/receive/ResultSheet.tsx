@@ -142,10 +142,10 @@ function KeepSelector({ result: { selection, session, hasSaveFailed, startedAt }
   return (
     <View style={styles.keepRow}>
       <View style={styles.keepColumn}>
-        <AppText variant="body" isChrome>
+        <AppText variant="body" isChrome numberOfLines={2}>
           {isKept ? keptTitle : 'Will be deleted'}
         </AppText>
-        <AppText variant="caption" color="textTertiary" isChrome>
+        <AppText variant="caption" color="textTertiary" isChrome numberOfLines={2}>
           {isKept ? formatDayAndTime(startedAt) : 'When this sheet closes'}
         </AppText>
       </View>

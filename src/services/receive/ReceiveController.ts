@@ -15,7 +15,7 @@ import {
   type StopReason,
 } from './receiverState';
 
-/** The app's one receiver. It owns the microphone and outlives every screen. No method rejects. */
+/** The app's one receiver. It owns the microphone and outlives every screen. */
 export class ReceiveController {
   private readonly store = new StateStore(INITIAL_RECEIVER_STATE);
   private readonly signalFrames = new Emitter<SignalFrame>();
@@ -58,8 +58,8 @@ export class ReceiveController {
 
   /** Clears a denial after the user has granted access in the system settings. */
   async refreshPermission(): Promise<void> {
-    const isGranted = await this.dependencies.pcmSource.hasPermission();
-    if (isGranted && this.getState().stopReason === 'permissionDenied') this.store.updateState({ stopReason: null });
+    if (this.getState().stopReason !== 'permissionDenied') return;
+    if (await this.dependencies.pcmSource.hasPermission()) this.store.updateState({ stopReason: null });
   }
 
   setFixedMode(fixedModeId: ModeId | null): void {
