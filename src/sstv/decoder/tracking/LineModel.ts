@@ -1,6 +1,6 @@
 /** The fitted position and tuning of every line of a transmission. */
 import { computeMedian } from '../../dsp/listMath';
-import { SAMPLES_PER_MS } from '../baseband';
+import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
 import { MIN_PEAK_RATIO, type Pulse } from './measurePulse';
 import { findNearestBeat } from './syncEdge';
 import { PULSE_SCORE } from './syncProfile';
@@ -9,7 +9,6 @@ import { TrendFit, type TrendOptions } from './TrendFit';
 
 /** In baseband samples. */
 const TIMING_OPTIONS: TrendOptions = {
-  minDeviation: 0.01 * SAMPLES_PER_MS,
   slopeUncertainty: 0.3 * SAMPLES_PER_MS,
   slopeSignificance: 1.5,
   minDrift: 0,
@@ -19,13 +18,17 @@ const TIMING_OPTIONS: TrendOptions = {
 
 /** In Hz. Most signals do not drift, and echo makes a pulse's apparent frequency depend on the picture. */
 const TUNING_OPTIONS: TrendOptions = {
-  minDeviation: 1,
   slopeUncertainty: 0.5,
   slopeSignificance: 4,
   minDrift: 18,
   minStep: 35,
   minWander: 6,
 };
+
+const MIN_EDGE_DEVIATION = 0.01 * SAMPLES_PER_MS;
+const MIN_TUNING_DEVIATION_HZ = 1;
+/** Echo as strong as a pulse biases its frequency by about this many cycles per pulse, alike on neighbouring lines. */
+const ECHO_BIAS_CYCLES = 0.25;
 
 export class LineModel {
   readonly timing = new TrendFit(TIMING_OPTIONS);
@@ -86,7 +89,7 @@ export class LineModel {
     const typicalRatio = computeMedian(ratios.filter((ratio) => ratio > 0));
     if (typicalRatio === 0) return;
     const weights = ratios.map((ratio) => Math.min(1, ratio / typicalRatio) ** 2);
-    const { period } = this.geometry;
+    const { period, pulseLength } = this.geometry;
     // A weak pulse gives its edge only to within a beat. Choosing the beat afresh keeps early errors out of the fit.
     const edgeIndices = pulses.map(({ edgeIndex, toneRatio }, line) =>
       toneRatio < MIN_PEAK_RATIO ? findNearestBeat(edgeIndex, this.getEdgeIndex(line)) : edgeIndex,
@@ -94,10 +97,14 @@ export class LineModel {
     this.timing.update(
       edgeIndices.map((edgeIndex, line) => edgeIndex - line * period),
       weights,
+      MIN_EDGE_DEVIATION,
     );
+    const interferenceAmplitude = Math.sqrt(Math.max(0, 1 / typicalRatio - 1));
+    const echoBiasHz = (ECHO_BIAS_CYCLES * interferenceAmplitude * BASEBAND_RATE) / pulseLength;
     this.tuning.update(
       pulses.map((pulse) => pulse.offsetHz),
       weights,
+      Math.max(MIN_TUNING_DEVIATION_HZ, echoBiasHz),
     );
     if (this.headerOffsetHz !== null) this.tuningBiasHz = this.tuning.getValue(0) - this.headerOffsetHz;
   }

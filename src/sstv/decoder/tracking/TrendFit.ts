@@ -16,8 +16,6 @@ const STEP_DEVIATIONS = 3;
 const WANDER_RADIUS = 6;
 
 export interface TrendOptions {
-  /** The precision of the best measurements. */
-  minDeviation: number;
   /** The uncertainty per line of the slope given to `reset`. It restrains the slope while there are few lines. */
   slopeUncertainty: number;
   /** A slope is treated as zero within this many standard errors of zero, and below `minDrift` over all lines. */
@@ -72,28 +70,27 @@ export class TrendFit {
     return this.getIntercept(lineIndex) + this.slope * lineIndex + wander;
   }
 
-  /** Runs one iteration of reweighted least squares on all lines so far. Lines of weight 0 are ignored. */
-  update(values: number[], weights: number[]): void {
+  /**
+   * Runs one iteration of reweighted least squares on all lines so far. Lines of weight 0 are ignored.
+   * `minDeviation` is the error that the values can have although they agree with each other.
+   */
+  update(values: number[], weights: number[], minDeviation: number): void {
     if (!weights.some((weight) => weight > 0)) return;
     this.detectStep(values, weights);
     const residuals = this.computeResiduals(values);
-    const spread = this.estimateDeviation(residuals.filter((_, line) => weights[line] > 0));
+    const measured = residuals.filter((_, line) => weights[line] > 0);
+    const spread = Math.max(minDeviation, estimateDeviation(measured));
     const robustWeights = weights.map(
       (weight, line) => weight / (1 + (residuals[line] / (OUTLIER_DEVIATIONS * spread)) ** 2),
     );
     this.fitSegments(values, robustWeights, spread);
-    const measured = residuals.filter((_, line) => weights[line] > 0);
     const differences = measured.slice(1).map((residual, index) => (residual - measured[index]) / Math.SQRT2);
-    this.deviation = this.estimateDeviation(differences);
+    this.deviation = Math.max(minDeviation, estimateDeviation(differences));
     this.fitWander(this.computeResiduals(values), robustWeights);
   }
 
   private computeResiduals(values: number[]): number[] {
     return values.map((value, line) => value - this.getIntercept(line) - this.slope * line);
-  }
-
-  private estimateDeviation(errors: number[]): number {
-    return Math.max(this.options.minDeviation, DEVIATION_PER_MEDIAN * computeMedian(errors.map(Math.abs)));
   }
 
   private detectStep(values: number[], weights: number[]): void {
@@ -152,6 +149,10 @@ export class TrendFit {
     const gain = Math.max(0, 1 - noisePower / power);
     this.wander = means.map((mean) => gain * mean);
   }
+}
+
+function estimateDeviation(errors: number[]): number {
+  return DEVIATION_PER_MEDIAN * computeMedian(errors.map(Math.abs));
 }
 
 /** Returns the weighted means of lines `startLine` to `endLine`, and their sums of squares about those means. */

@@ -2,7 +2,7 @@
 import { SAMPLES_PER_MS } from '../baseband';
 import { SLIDING_HOP, type ToneMeter } from '../ToneMeter';
 import { measureSyncEdge } from './syncEdge';
-import { getRatio, getScore, type SyncProfile } from './syncProfile';
+import { getRatio, getScore, isToneContinued, type SyncProfile } from './syncProfile';
 import { getPulseInterior, type SyncGeometry } from './syncTrain';
 
 /** Larger errors are timing steps, which need several lines of evidence. */
@@ -17,7 +17,7 @@ export interface Pulse {
   peakEdgeIndex: number;
   edgeIndex: number;
   offsetHz: number;
-  /** The score at the predicted position. */
+  /** The score at the predicted position, or 0 for a strong tone that does not end there. */
   score: number;
   /** The tone ratio of the pulse's interior. */
   toneRatio: number;
@@ -49,11 +49,13 @@ export function measurePulse(
 ): Pulse {
   const peakEdgeIndex = findPeakEdge(profile, predicted.edgeIndex);
   const interior = getPulseInterior(geometry, peakEdgeIndex, predicted.offsetHz);
+  const toneRatio = meter.measureRatio(interior);
+  const isLongTone = toneRatio >= MIN_PEAK_RATIO && isToneContinued(profile, peakEdgeIndex, geometry.pulseLength);
   return {
     peakEdgeIndex,
     edgeIndex: measureSyncEdge(meter, geometry, peakEdgeIndex, predicted.offsetHz),
     offsetHz: predicted.offsetHz + meter.measureFrequencyErrorHz([interior]),
-    score: getScore(profile, predicted.edgeIndex),
-    toneRatio: meter.measureRatio(interior),
+    score: isLongTone ? 0 : getScore(profile, predicted.edgeIndex),
+    toneRatio,
   };
 }

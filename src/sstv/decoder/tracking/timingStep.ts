@@ -11,8 +11,9 @@ import {
   TRAIN_EVIDENCE,
 } from './syncProfile';
 
-/** Pulses elsewhere count only where they are this much stronger than at the predicted position. */
+/** Clean pulses elsewhere count where they are this much stronger. Weaker ones need more, since they may be echoes. */
 const MIN_SCORE_RATIO = 1.4;
+const MAX_REQUIRED_SCORE_RATIO = 2.5;
 /** A step does not weaken the pulses, so they must keep this fraction of their tone ratio. */
 const MIN_RETAINED_FRACTION = 0.4;
 /** At this distance a sync pulse's score has fallen to a sixteenth. */
@@ -49,11 +50,12 @@ export function findTimingStep(
   { maxShift, recentRatio, pulseLength }: StepCriteria,
 ): TimingStep | null {
   const newestFirst = [...lines].reverse();
+  const minScoreRatio = Math.min(MAX_REQUIRED_SCORE_RATIO, MIN_SCORE_RATIO / recentRatio);
   const thresholds = newestFirst.map(({ profile, edgeIndex }) =>
     Math.max(
       PULSE_SCORE,
       MIN_RETAINED_FRACTION * recentRatio * profile.scorePerRatio,
-      MIN_SCORE_RATIO * getScore(profile, edgeIndex),
+      minScoreRatio * getScore(profile, edgeIndex),
     ),
   );
   let bestStep: TimingStep | null = null;
