@@ -109,6 +109,7 @@ export function SheetPanel({
               </View>
             )}
             <ScrollView
+              enabled={isScrollable}
               scrollEnabled={isScrollable}
               keyboardShouldPersistTaps="handled"
               onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
