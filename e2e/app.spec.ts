@@ -30,12 +30,12 @@ test('leads from an unknown link back to Receive', async ({ page, app }) => {
   await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
 });
 
-test('closes a sheet that is swiped down', async ({ page, app }) => {
+test('closes a sheet whose content is swiped down', async ({ page, app }) => {
   await app.open();
   await app.tapButton(/Auto \(VIS\)/);
   const sheetTitle = page.getByRole('heading', { name: 'Receive mode' });
 
-  await sheetTitle.hover();
+  await page.getByText('Fixed mode').hover();
   await page.mouse.down();
   await page.mouse.move(100, 800, { steps: 10 });
   await page.mouse.up();

@@ -7,7 +7,8 @@ import { PAGE_SIZE } from '@/services/storage/SessionTable';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { advanceTime, pressButton, pressRole } from '../interactions';
-import { createHeader, createRows, createSilence, createWav } from '../receive/receiveSignals';
+import { createHeader, createRows, createWav } from '../receive/receiveSignals';
+import { createSilence } from '../signals/audio';
 import { launchApp, renderApp } from '../renderApp';
 import { insertSessionRows } from '../storage/insertSessionRows';
 import { renderWithSessions } from '../storage/renderWithSessions';
