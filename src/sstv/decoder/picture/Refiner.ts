@@ -15,6 +15,8 @@ import { getLineEndIndex } from './scanLayout';
 const BLOCK_COST = 2 * BLOCK_SIZE;
 /** Conditioning starts this long before the first line, so that the stages adapt to the header first. */
 const LEAD_SAMPLE_COUNT = 3 * BLOCK_SIZE;
+/** The time that the equaliser needs to learn a room. */
+const TRAINING_SAMPLE_COUNT = 5 * BASEBAND_RATE;
 /** Covers the lead, a slow clock and inserted audio. */
 const SPARE_SAMPLE_COUNT = 4 * BASEBAND_RATE;
 /** Demodulation reads fewer than this many samples beyond the end of a line. */
@@ -24,20 +26,22 @@ const LATE_LINE_PERIOD_COUNT = 2;
 
 export class Refiner {
   readonly conditioner: SignalConditioner;
-  private readonly firstPass: RefinementPass;
-  private readonly redrawPass: RefinementPass;
+  private readonly pictureStartIndex: number;
+  private firstPass: RefinementPass;
+  private redrawPass: RefinementPass;
+  private isTraining = true;
 
   /** `table` must hold the first line. */
   constructor(
     private readonly table: LineTable,
     private readonly baseband: SampleSource,
-    canvas: Canvas,
+    private readonly canvas: Canvas,
   ) {
-    const startIndex = Math.round(table.lines[0].startIndex) - LEAD_SAMPLE_COUNT;
+    this.pictureStartIndex = Math.round(table.lines[0].startIndex);
     const capacity = Math.ceil(table.mode.durationMs * SAMPLES_PER_MS) + SPARE_SAMPLE_COUNT;
-    this.conditioner = new SignalConditioner(baseband, startIndex, capacity);
-    this.firstPass = new RefinementPass(table, this.conditioner, canvas);
-    this.redrawPass = new RefinementPass(table, this.conditioner, canvas);
+    this.conditioner = new SignalConditioner(baseband, this.pictureStartIndex - LEAD_SAMPLE_COUNT, capacity);
+    this.firstPass = this.createPass();
+    this.redrawPass = this.createPass();
   }
 
   get hasPendingWork(): boolean {
@@ -69,6 +73,10 @@ export class Refiner {
       if (cost === null) return;
       totalCost += cost;
     }
+  }
+
+  private createPass(): RefinementPass {
+    return new RefinementPass(this.table, this.conditioner, this.canvas);
   }
 
   private isLineExpected(): boolean {
@@ -104,6 +112,17 @@ export class Refiner {
       return 0;
     }
     conditioner.processBlock(line.offsetHz);
+    if (this.isTraining && endIndex > this.pictureStartIndex + TRAINING_SAMPLE_COUNT) this.endTraining();
     return BLOCK_COST;
+  }
+
+  /** The top rows, which often hold the callsign, were drawn before the echo was known. Starts them again. */
+  private endTraining(): void {
+    this.isTraining = false;
+    if (!this.conditioner.isRemovingEcho) return;
+    this.conditioner.rewindTo(this.pictureStartIndex - BLOCK_SIZE / 2);
+    this.firstPass = this.createPass();
+    this.redrawPass = this.createPass();
+    this.table.lines.forEach((_, lineIndex) => this.addLine(lineIndex));
   }
 }

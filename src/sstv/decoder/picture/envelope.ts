@@ -9,7 +9,7 @@ export const SEGMENT_SIZE = 64;
 /** Keeps divisions finite in digital silence. It is far below the power of any audible signal. */
 export const MIN_POWER = 1e-24;
 /** The relative variance of a clean signal, which the band limit alone causes. */
-const CLEAN_VARIANCE = 0.001;
+export const CLEAN_VARIANCE = 0.001;
 
 /** Statistics of the magnitude in each whole segment of a signal. */
 export interface Envelope {

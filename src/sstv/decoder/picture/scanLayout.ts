@@ -2,7 +2,7 @@
  * Locates the parts of a line. A picture has three planes: Y, Cb and Cr, or R, G and B. A scan is one row of one
  * plane, or one row pair in the chroma planes of Robot 36 and the PD modes.
  */
-import { getLineLayout, sumDurationsMs, type Channel, type Mode, type ScanSegment } from '../../modes';
+import { getLineLayout, type Channel, type Mode, type ScanSegment } from '../../modes';
 import { HZ_PER_LEVEL, MAX_LEVEL } from '../../tones';
 import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
 import type { LineEstimate } from '../lineEstimate';
@@ -61,13 +61,6 @@ export function listScans(mode: Mode, lineIndex: number, line: LineEstimate): Sc
     startIndex += length;
   }
   return scans;
-}
-
-export function getSyncCenterIndex(mode: Mode, line: LineEstimate): number {
-  const layout = mode.lineLayouts[0];
-  const syncIndex = layout.findIndex((segment) => segment.kind === 'sync');
-  const centerMs = sumDurationsMs(layout.slice(0, syncIndex)) + layout[syncIndex].durationMs / 2;
-  return line.startIndex + centerMs * SAMPLES_PER_MS * line.clockRatio;
 }
 
 export function getLineEndIndex(mode: Mode, line: LineEstimate): number {

@@ -14,17 +14,12 @@ import { clamp, computeMean, computeMedian, createRange } from '../../../dsp/lis
 import { createHannWindow } from '../../../dsp/windows';
 import { BASEBAND_RATE } from '../../baseband';
 import { measureEnvelope, MIN_POWER } from '../envelope';
-import { BLOCK_SIZE } from './block';
+import { BLOCK_SIZE, MAX_ADAPTED_HZ } from './block';
 import { fitCircleCenter, type Point } from './fitCircleCenter';
 
 /** At 1, a flat colour would make the carrier's mirror image as strong as the carrier. */
 const MEAN_POWER_WEIGHT = 0.8;
-/**
- * Carriers further than this from the centre are ignored. A second harmonic beats with the signal as a carrier at 0 Hz
- * would, and subtracting that one would only move the distortion from the envelope into the picture.
- */
-const MAX_DEVIATION_HZ = 1600;
-const MAX_BIN = (MAX_DEVIATION_HZ * BLOCK_SIZE) / BASEBAND_RATE;
+const MAX_BIN = (MAX_ADAPTED_HZ * BLOCK_SIZE) / BASEBAND_RATE;
 /** Per block. */
 const SPECTRUM_SMOOTHING = 0.25;
 /** Independent fits per block, whose agreement shows that the carrier is steady. */
@@ -33,7 +28,7 @@ const FIT_SIZE = BLOCK_SIZE / FIT_COUNT;
 /** The largest RMS distance of those fits from their median, relative to the carrier's amplitude. */
 const MAX_FIT_SPREAD = 0.5;
 /** Subtracting a picture tone would raise the envelope variance; subtracting a carrier must lower it to this ratio. */
-const MAX_VARIANCE_RATIO = 0.9;
+const MAX_RESIDUAL_RATIO = 0.9;
 /** Blocks that must show the carrier before it is subtracted. */
 const MIN_DETECTION_COUNT = 3;
 
@@ -56,7 +51,7 @@ export class CarrierCanceller {
 
     const phasor = isSteady ? this.fitPhasor(block, radiansPerSample) : null;
     if (phasor) subtractTone(block, phasor, radiansPerSample, this.scratch);
-    const maxVariance = MAX_VARIANCE_RATIO * computeMean(relativeVariances);
+    const maxVariance = MAX_RESIDUAL_RATIO * computeMean(relativeVariances);
     if (phasor && computeMean(measureEnvelope(this.scratch).relativeVariances) < maxVariance) {
       this.detectionCount = Math.min(this.detectionCount + 1, 2 * MIN_DETECTION_COUNT);
       if (this.detectionCount >= MIN_DETECTION_COUNT) copySignal(this.scratch, block);

@@ -20,15 +20,17 @@ const DESIGN_BIN_COUNT = 32;
 const TAP_WINDOW = createSineWindow(2 * CHANNEL_FILTER_DELAY + 3).subarray(CHANNEL_FILTER_DELAY + 1);
 
 /** The distance from the centre to each −6 dB edge. The narrowest band still passes the sync tone unchanged. */
-const MIN_HALF_WIDTH_HZ = 1150;
+const MIN_HALF_WIDTH_HZ = 1300;
 const TRANSITION_HZ = 300;
 /** The band is narrowest at this relative envelope variance (13 dB SNR) and above. */
 const NOISY_VARIANCE = 0.03;
 /** Opens the band fully before the variance is down to that of a clean signal. */
-const WIDENING_HZ_PER_DB = 80;
+const WIDENING_HZ_PER_DB = 65;
 /** Per block. */
 const WIDTH_SMOOTHING = 0.1;
-const TILT_SMOOTHING = 0.04;
+const TILT_SMOOTHING = 0.025;
+/** The initial tilt of 0 counts as this many measurements, since fading makes a single one unreliable. */
+const FLAT_PRIOR_BLOCK_COUNT = 4;
 /** The gain is proportional to frequency to the power of the tilt, so 1 undoes de-emphasis. */
 const MIN_TILT = -1;
 const MAX_TILT = 2;
@@ -46,14 +48,14 @@ export class ChannelFilter {
   /** `envelopeVariance` is the relative variance that remained in the previous block after all conditioning. */
   processBlock(block: ComplexSignal, offsetHz: number, envelopeVariance: number): void {
     // Both parameters start as plain means, so that they settle within the first rows.
-    const initialSmoothing = 1 / ++this.blockCount;
+    this.blockCount++;
     const marginDb = Math.max(0, 10 * Math.log10(NOISY_VARIANCE / envelopeVariance));
     const targetHz = MIN_HALF_WIDTH_HZ + WIDENING_HZ_PER_DB * marginDb;
-    this.halfWidthHz += Math.max(WIDTH_SMOOTHING, initialSmoothing) * (targetHz - this.halfWidthHz);
+    this.halfWidthHz += Math.max(WIDTH_SMOOTHING, 1 / this.blockCount) * (targetHz - this.halfWidthHz);
     this.designTaps(offsetHz);
     shiftInBlock(block, this.history);
     this.applyTaps(block);
-    const tiltStep = Math.max(TILT_SMOOTHING, initialSmoothing) * measureTilt(block);
+    const tiltStep = Math.max(TILT_SMOOTHING, 1 / (this.blockCount + FLAT_PRIOR_BLOCK_COUNT)) * measureTilt(block);
     this.tilt = clamp(this.tilt - tiltStep, MIN_TILT, MAX_TILT);
   }
 

@@ -33,6 +33,10 @@ export class SignalConditioner implements SampleSource {
     return this.endIndex + DELAY + BLOCK_SIZE <= this.baseband.endIndex;
   }
 
+  get isRemovingEcho(): boolean {
+    return this.equalizer.isEnabled;
+  }
+
   read(startIndex: number, count: number, real: Float32Array, imag: Float32Array): void {
     this.output.read(startIndex - this.startIndex, count, real, imag);
   }
@@ -45,6 +49,11 @@ export class SignalConditioner implements SampleSource {
     this.filter.processBlock(block, offsetHz, this.equalizer.envelopeVariance);
     this.equalizer.processBlock(block);
     this.output.append(block.real, block.imag, BLOCK_SIZE);
+  }
+
+  /** Discards the output from `index` on. The stages keep what they have learnt. */
+  rewindTo(index: number): void {
+    this.output.endIndex = index - this.startIndex;
   }
 
   /** Passes a block through unchanged, so that the stages keep during a fade what they have learnt. */

@@ -9,10 +9,11 @@ import { BLOCK_HEIGHT, BLOCK_WIDTH, countBlocks } from './blockSpectra';
 
 const HALF_WIDTH = BLOCK_WIDTH / 2;
 /**
- * In squared levels per squared error power. The noise row misses the errors of the reference carrier, which are white
- * and appear only in strong noise.
+ * The noise row misses the errors of the reference carrier, which are white and appear only in strong noise. They have
+ * this variance, in squared levels, at an error power of 1, and grow with this power of it.
  */
-const CLICK_VARIANCE = 1200;
+const CLICK_VARIANCE = 2200;
+const CLICK_EXPONENT = 2.5;
 
 export class RowTransform {
   private readonly transform: ShortTimeFft;
@@ -34,7 +35,7 @@ export class RowTransform {
     this.transform.analyze(this.padded, this.frames);
     let target = rowIndex;
     for (let start = 0; start < real.length; start += BLOCK_WIDTH) {
-      const clickPower = BLOCK_WIDTH * CLICK_VARIANCE * sampleErrorPower(row.errorPowers, start / 2) ** 2;
+      const clickPower = BLOCK_WIDTH * CLICK_VARIANCE * sampleErrorPower(row.errorPowers, start / 2) ** CLICK_EXPONENT;
       for (let bin = 0; bin <= HALF_WIDTH; bin++, target += BLOCK_HEIGHT) {
         const mirror = bin === 0 ? start : start + BLOCK_WIDTH - bin;
         const x = real[start + bin];

@@ -19,13 +19,13 @@ const NEIGHBOR_COUNT = 3 * (2 * HORIZONTAL_RADIUS + 1);
 /** The weight of a bin's own power against the mean of its neighbourhood. */
 const CENTER_WEIGHT = 0.35;
 /** This multiple of the noise power is subtracted, so that random peaks of noise rarely pass. */
-const OVERSUBTRACTION = 1.5;
+const OVERSUBTRACTION = 1.35;
 /** A typical picture's power at 0.1 cycles per pixel, in squared levels, and the exponent of its fall with frequency. */
-const LUMA_PRIOR = 400;
+const LUMA_PRIOR = 1200;
 const CHROMA_PRIOR = 20;
 const PRIOR_EXPONENT = 3.4;
 /** The prior grows with a block's mean SNR, starting from this multiple in a flat block. */
-const MIN_ACTIVITY = 0.5;
+const MIN_ACTIVITY = 0.08;
 /** Colour changes where brightness does, so this fraction of a luma bin's power is expected in chroma. */
 const LUMA_GUIDE_WEIGHT = 0.05;
 /** The correlation between the noise of two rows that repeat one scan. Just below 1, so that no bin is noiseless. */
