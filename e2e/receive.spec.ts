@@ -30,7 +30,7 @@ test('receives a picture, saves it to Photos and finds it in History', async ({ 
   await waitForText(page, 'Saved in History');
   await app.takeScreenshot('receive-result');
   await app.tapButton('Save to Photos');
-  await page.getByRole('alert', { name: 'Saved to Photos' }).click();
+  await waitForText(page, 'Saved to Photos');
   await app.tapButton('Listen again');
   await app.openTab('History');
 
