@@ -16,9 +16,10 @@ const END_TOLERANCE = 10 * SAMPLES_PER_MS;
 export class SstvDecoder {
   private readonly history = new BasebandHistory();
   private readonly analyzer = new SpectrumAnalyzer(this.history.wide);
-  private readonly finder = new TransmissionFinder(new ToneMeter(this.history), () =>
-    this.events.push({ type: 'unknownVis' }),
-  );
+  private readonly finder = new TransmissionFinder(new ToneMeter(this.history), {
+    onUnknownHeader: () => this.events.push({ type: 'unknownVis' }),
+    onAbort: (headerIndex) => this.endReception(headerIndex),
+  });
   private readonly downconverter: Downconverter;
   private readonly sampleRate: number;
   private isSlantCorrectionEnabled: boolean;
@@ -44,7 +45,13 @@ export class SstvDecoder {
   /** Ends the input, and with it the open picture. The decoder takes no samples afterwards. */
   flush(): DecoderEvent[] {
     this.downconverter.flush();
-    this.endReception((this.inputCount * BASEBAND_RATE) / this.sampleRate + END_TOLERANCE);
+    const endIndex = (this.inputCount * BASEBAND_RATE) / this.sampleRate + END_TOLERANCE;
+    this.endReception(endIndex);
+    const deferred = this.finder.takeDeferredCandidate();
+    if (deferred) {
+      this.startReception(deferred);
+      this.endReception(endIndex);
+    }
     return this.takeEvents();
   }
 

@@ -1,6 +1,6 @@
 import { addNoise, concatenateAudio, createSilence, mixAudio, muteAudio } from '../../../../test/signals/audio';
 import { decodePictures, startDecoding } from '../../../../test/signals/decodeAudio';
-import { encodeTestCard } from '../../../../test/signals/transmissions';
+import { createStandardHeader, encodeTestCard } from '../../../../test/signals/transmissions';
 
 const robot36 = encodeTestCard({ modeId: 'robot36', lineCount: 100 });
 const martin2 = encodeTestCard({ modeId: 'martin2', lineCount: 40 });
@@ -23,6 +23,27 @@ it.each([
   const pictures = decodePictures(concatenateAudio(part, createSilence(pauseS), part));
 
   expect(pictures).toMatchObject([{ rowCount: 20 }, { visCode: 8, rowCount: 20 }]);
+});
+
+it('separates a restart on the same line timing in a fixed mode', () => {
+  const part = encodeTestCard({ modeId: 'robot36', lineCount: 20 });
+
+  const pictures = decodePictures(concatenateAudio(part, createSilence(0.14), part), { fixedModeId: 'robot36' });
+
+  expect(pictures).toMatchObject([{ rowCount: 20 }, { rowCount: 20 }]);
+});
+
+it('does not resume into a restart whose header has a parity error', () => {
+  const header = createStandardHeader('robot36', { hasParityError: true });
+  const restart = encodeTestCard({ modeId: 'robot36', lineCount: 20, header });
+
+  expect(decodePictures(concatenateAudio(robot36, createSilence(0.14), restart))).toMatchObject([{ rowCount: 100 }]);
+});
+
+it.each([0, 15])('keeps a weak picture heard after an aborted one, when the input ends %i s later', (silenceS) => {
+  const samples = concatenateAudio(mixAudio(robot36, martin2, { startS: 17, gainDb: -22 }), createSilence(silenceS));
+
+  expect(decodePictures(addNoise(samples, 20))).toMatchObject([{ visCode: 8 }, { visCode: 40 }]);
 });
 
 it('starts a headerless picture of another mode after an aborted one', () => {

@@ -18,6 +18,8 @@ import {
   canTakeOver,
   createHeaderlessTransmission,
   createHeaderTransmission,
+  hasPictureAfter,
+  isFromSameStation,
   isObsolete,
   type Transmission,
 } from './transmission';
@@ -27,6 +29,12 @@ import { UnknownHeader } from './UnknownHeader';
 const MAX_CANDIDATE_COUNT = 3;
 /** Leaves room for a header within the lookback, and for the steps that a candidate takes to start. */
 const TRACE_LENGTH = (MAX_LOOKBACK_S - 2) * BASEBAND_RATE;
+
+interface FinderListener {
+  onUnknownHeader(): void;
+  /** The open picture's station has sent a header at `headerIndex` that starts no picture by itself. */
+  onAbort(headerIndex: number): void;
+}
 
 export class TransmissionFinder {
   unknownHeader: UnknownHeader | null = null;
@@ -42,7 +50,7 @@ export class TransmissionFinder {
 
   constructor(
     private readonly meter: ToneMeter,
-    private readonly onUnknownHeader: () => void,
+    private readonly listener: FinderListener,
   ) {
     this.bank = new ToneBank(meter.history.narrow);
     this.headerDetector = new HeaderDetector(this.bank, meter);
@@ -66,6 +74,13 @@ export class TransmissionFinder {
 
   discard(tracker: LineTracker): void {
     this.discarded = tracker;
+  }
+
+  /** Returns a transmission that was heard while the last picture was waiting for its signal to return. */
+  takeDeferredCandidate(): Transmission | null {
+    const deferred = this.candidates.find((candidate) => hasPictureAfter(candidate, this.minIndex));
+    this.candidates = this.candidates.filter((candidate) => candidate !== deferred);
+    return deferred ?? null;
   }
 
   takeSuggestion(): Transmission | null {
@@ -96,7 +111,7 @@ export class TransmissionFinder {
     const next = this.candidates.find((candidate) => (current ? canTakeOver(candidate, current) : canStart(candidate)));
     this.candidates = this.candidates.filter((candidate) => candidate !== next && !isObsolete(candidate));
     if (next?.header) this.unknownHeader = null;
-    return next ?? null;
+    return next ?? (current ? null : this.takeDeferredCandidate());
   }
 
   private listTrackers(current: LineTracker | null): LineTracker[] {
@@ -109,12 +124,14 @@ export class TransmissionFinder {
     for (const tracker of this.listTrackers(current)) {
       tracker.hasCompetitor ||= header.mode === null || header.mode === tracker.geometry.mode;
     }
+    const startsPicture = header.mode !== null && this.fixedModeId === null;
+    if (current && !startsPicture && isFromSameStation(header, current)) this.listener.onAbort(header.startBitIndex);
     if (this.fixedModeId !== null) return;
     if (header.mode) {
       this.addCandidate(createHeaderTransmission(this.meter, header, header.mode));
     } else {
       this.unknownHeader = new UnknownHeader(this.meter, header);
-      this.onUnknownHeader();
+      this.listener.onUnknownHeader();
     }
   }
 

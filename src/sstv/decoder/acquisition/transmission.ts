@@ -5,6 +5,7 @@ import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
 import type { ToneMeter } from '../ToneMeter';
 import { LineTracker } from '../tracking/LineTracker';
 import { getSyncGeometry, type SyncTrain } from '../tracking/syncTrain';
+import { MIN_KEPT_ROW_COUNT } from '../types';
 import { BIT_LENGTH, type Header } from './readHeader';
 
 /** Two stations are compared after this much overlap: enough to outlast a short fade, and too early for later ones. */
@@ -14,6 +15,7 @@ const MAX_OVERLAP = 8 * BASEBAND_RATE;
 const STRONGER_FACTOR = 1.15;
 /** A restarted transmission whose pulses are this close to the open picture's cannot be told from them. */
 const RESTART_TIMING_ERROR = 3 * SAMPLES_PER_MS;
+const SAME_TUNING_HZ = 10;
 /** A noisy header that this many lines have not confirmed was a false one. */
 const MAX_UNCONFIRMED_LINE_COUNT = 32;
 /** A lost picture yields to a transmission of at least half its strength: at once to a new header, else after this gap. */
@@ -60,6 +62,22 @@ export function canStart(candidate: Transmission): boolean {
   return hasLineSync(candidate) || (candidate.header?.isClear === true && !candidate.tracker.presence.isLost);
 }
 
+/** Returns whether enough of `candidate` to keep was heard after `index`, even if its signal has gone since. */
+export function hasPictureAfter(candidate: Transmission, index: number): boolean {
+  const { tracker } = candidate;
+  const lines = tracker.presence.hasSignal.filter(
+    (hasSignal, line) => hasSignal && tracker.pulses[line].edgeIndex > index,
+  );
+  return lines.length * tracker.geometry.mode.rowsPerLine >= MIN_KEPT_ROW_COUNT && isConfirmed(candidate);
+}
+
+/** Returns whether `header` has the tuning and the full strength of `current`, whose station has thus started anew. */
+export function isFromSameStation(header: Header, current: LineTracker): boolean {
+  const tuningErrorHz = Math.abs(header.offsetHz - current.model.getOffsetHz(current.pulses.length));
+  const strength = current.measureStrength(-Infinity, current.signalEndIndex);
+  return header.isClear && tuningErrorHz < SAME_TUNING_HZ && STRONGER_FACTOR * header.toneRatio >= strength;
+}
+
 export function isObsolete(candidate: Transmission): boolean {
   const { isFinished, pulses } = candidate.tracker;
   return isFinished || (pulses.length > MAX_UNCONFIRMED_LINE_COUNT && !isConfirmed(candidate));
@@ -84,11 +102,12 @@ export function isRestart({ tracker, header }: Transmission, current: LineTracke
 /** Returns whether `candidate` may end the picture that `current` tracks. */
 export function canTakeOver(candidate: Transmission, current: LineTracker): boolean {
   const { tracker, header } = candidate;
+  if (current.gapS >= LONG_GAP_S && hasPictureAfter(candidate, current.signalEndIndex)) return true;
   if (!hasLineSync(candidate)) return false;
   if (isRestart(candidate, current)) return true;
   if (!current.presence.isLost) return header !== null && isStronger(tracker, current);
   const isNewHeader = header !== null && tracker.getLineStartIndex(0) >= current.signalEndIndex;
   const lostStrength = current.measureStrength(-Infinity, current.signalEndIndex);
   const isComparable = tracker.measureStrength() >= COMPARABLE_STRENGTH_FACTOR * lostStrength;
-  return isComparable ? isNewHeader || current.gapS >= SHORT_GAP_S : current.gapS >= LONG_GAP_S;
+  return isComparable && (isNewHeader || current.gapS >= SHORT_GAP_S);
 }

@@ -12,7 +12,7 @@ import type { Pulse } from './measurePulse';
 import { PulseLog } from './PulseLog';
 import { ALIGNMENT_LINE_COUNTS, realignTrain, refutesPeriod } from './realignTrain';
 import { assessSignalPresence } from './signalPresence';
-import { computeEdgeError, type SyncGeometry, type SyncTrain } from './syncTrain';
+import { computeEdgeError, rebaseTrain, type SyncGeometry, type SyncTrain } from './syncTrain';
 import { findBeatSlip, findTimingStep } from './timingStep';
 
 /** Enough lines to find a timing step at −3 dB SNR. */
@@ -110,15 +110,14 @@ export class LineTracker {
       0,
       Math.round((train.edgeIndex - model.getTrain(this.pulses.length).edgeIndex) / model.period),
     );
+    const firstLine = Math.min(lineIndex, this.pulses.length);
     if (this.presence.isConfirmed) {
-      const firstLine = Math.min(lineIndex, this.pulses.length);
       model.shiftTiming(firstLine, train.edgeIndex - model.getEdgeIndex(lineIndex));
       model.setOffsetHz(firstLine, train.offsetHz);
-      this.remeasureLines(firstLine, this.meter.history.endIndex);
     } else {
-      model.reset({ ...train, edgeIndex: train.edgeIndex - lineIndex * train.period });
-      this.remeasureLines(0, this.meter.history.endIndex);
+      model.reset(rebaseTrain(train, -lineIndex));
     }
+    this.remeasureLines(firstLine, this.meter.history.endIndex);
     this.refit();
   }
 
