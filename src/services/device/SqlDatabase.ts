@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** One open SQLite connection. */
+/** One open SQLite connection. Its calls take effect in the order in which they are made. */
 export interface SqlDatabase {
   /** Runs a script of one or more statements without parameters. */
   execute(script: string): Promise<void>;

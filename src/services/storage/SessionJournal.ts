@@ -10,6 +10,7 @@
 import { getMode } from '@/sstv/modes';
 
 import { Emitter } from '../Emitter';
+import { TaskQueue } from '../TaskQueue';
 import { getPicturePaths, getSessionDirectory, SHARE_DIRECTORY } from './paths';
 import type { SessionEvent } from './session';
 import type { NewSessionRow, SessionRow, SessionTable } from './SessionTable';
@@ -23,7 +24,7 @@ type SessionIdentity = Omit<NewSessionRow, 'linesTotal' | 'width' | 'height'>;
 
 export class SessionJournal {
   readonly events = new Emitter<SessionEvent>();
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor(
     readonly table: SessionTable,
@@ -32,9 +33,7 @@ export class SessionJournal {
 
   /** Runs `task` after all earlier tasks. Every write goes through here, so that none interleaves with another. */
   enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(task, task);
-    this.queueTail = result;
-    return result;
+    return this.queue.enqueueTask(task);
   }
 
   /** The row precedes the directory, so that no file exists without a row that leads to it. */
