@@ -1,5 +1,14 @@
 /** The source photo of a transmission: its size limit, decoding, and the copy that a session keeps. */
-import { ImageFormat, Skia, type SkImage, type SkSize } from '@shopify/react-native-skia';
+import {
+  createPicture,
+  FilterMode,
+  ImageFormat,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+  type SkSize,
+} from '@shopify/react-native-skia';
 
 import { getImageSize, rasterizeOverBlack } from './rasterize';
 
@@ -16,11 +25,24 @@ export function computeMaxPhotoSide({ width, height }: SkSize): number {
   return Math.min(Math.round(Math.sqrt(MAX_PIXEL_COUNT * aspect)), MAX_TEXTURE_SIDE);
 }
 
-/** Decodes an image file, with transparency flattened to black. `bytes` must span its whole buffer. */
+/**
+ * On a phone, surfaces have no colour space, so `drawImage` would copy the values of a Display P3 photo unconverted
+ * and dull its colours. A picture shader renders its picture in sRGB first.
+ */
+function drawInSrgb(canvas: SkCanvas, image: SkImage): void {
+  const picture = createPicture((pictureCanvas) => pictureCanvas.drawImage(image, 0, 0), getImageSize(image));
+  const shader = picture.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest);
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+  canvas.drawPaint(paint);
+  [paint, shader, picture].forEach((resource) => resource.dispose());
+}
+
+/** Decodes an image file to sRGB, with transparency flattened to black. `bytes` must span its whole buffer. */
 export function decodePhoto(bytes: Uint8Array): SkImage {
   const encodedImage = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
   if (!encodedImage) throw new Error(`bytes (length ${bytes.length}) is not a supported image file`);
-  const photo = rasterizeOverBlack(getImageSize(encodedImage), (canvas) => canvas.drawImage(encodedImage, 0, 0));
+  const photo = rasterizeOverBlack(getImageSize(encodedImage), (canvas) => drawInSrgb(canvas, encodedImage));
   encodedImage.dispose();
   return photo;
 }

@@ -10,7 +10,7 @@ import type { Placement } from './framing';
 export const MAX_SCALE = 4;
 const MIN_SCALE = 0.5;
 
-export interface FrameLayout {
+interface FrameLayout {
   photoSize: SkSize;
   frameSize: SkSize;
 }

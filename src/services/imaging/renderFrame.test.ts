@@ -82,6 +82,16 @@ describe('photo', () => {
     expect([...pixels.subarray(0, 4)]).toEqual([51, 0, 51, 255]);
   });
 
+  it('converts Display P3 to sRGB', () => {
+    const { AlphaType, ColorSpace, ColorType } = CanvasKit;
+    const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque, colorSpace: ColorSpace.DISPLAY_P3 };
+    const image = CanvasKit.MakeImage({ width: 1, height: 1, ...format }, Uint8Array.of(200, 80, 40, 255), 4);
+
+    const pixels = renderPng(image.encodeToBytes());
+
+    expect([...pixels.subarray(0, 4)]).toEqual([216, 69, 17, 255]);
+  });
+
   it('copies an image of the frame’s size without blurring it', () => {
     const pixels = renderPng(createPng(320, 256, (x, y) => ((x + y) % 2 ? WHITE : BLACK)));
 

@@ -60,7 +60,8 @@ it.each([
 it.each([
   ['image/jpeg', 'jpeg'],
   ['image/png', 'png'],
-  ['image/heic', 'png'],
+  ['image/heic', 'jpeg'],
+  [undefined, 'png'],
 ])('converts %s to %s', async (mimeType, format) => {
   await pickAsset({ mimeType });
 

@@ -9,12 +9,14 @@ import { encodeManipulatedImage } from './encodeManipulatedImage';
 
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.95 };
 const PNG_OPTIONS = { format: SaveFormat.PNG };
+const CAMERA_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
 function encodePhoto(image: ImageRef, asset: ImagePickerAsset): Promise<Uint8Array> {
   // The manipulator rejects an animated image on Android. Given the file, it decodes the first frame.
   const context = ImageManipulator.manipulate(image.isAnimated ? asset.uri : image);
-  // PNG is much slower to write, but keeps the transparency that any other source format may have.
-  return encodeManipulatedImage(context, asset.mimeType === 'image/jpeg' ? JPEG_OPTIONS : PNG_OPTIONS);
+  // PNG is much slower to write and to read, but keeps the transparency that other images may have.
+  const isCameraPhoto = CAMERA_MIME_TYPES.includes(asset.mimeType ?? '');
+  return encodeManipulatedImage(context, isCameraPhoto ? JPEG_OPTIONS : PNG_OPTIONS);
 }
 
 async function readReducedCopy(asset: ImagePickerAsset): Promise<Uint8Array> {
