@@ -106,6 +106,15 @@ it('creates no player when it is stopped while loading', async () => {
   expect(createAudioPlayer).not.toHaveBeenCalled();
 });
 
+it('creates no player when the app is already in the background', async () => {
+  changeAppState('background');
+
+  await startPlayback();
+
+  expect(createAudioPlayer).not.toHaveBeenCalled();
+  expect(options.onEnd.mock.calls).toEqual([['interrupted']]);
+});
+
 it('reports nothing after a stop', async () => {
   (await startPlayback()).stop();
 
