@@ -5,6 +5,7 @@ import { ReceiveProgressBar } from '@/components/receive/ReceiveProgressBar';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { TabList } from '@/components/ui/TabList';
 import { colors } from '@/constants/theme';
 import { useTabBarHeight } from '@/hooks/useTabBarHeight';
 
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View>
       {TABS[state.index].routeName !== 'index' && <ReceiveProgressBar />}
-      <View role="tablist" style={[styles.bar, { height }]}>
+      <TabList style={[styles.bar, { height }]}>
         {TABS.map(({ label, icon }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'textTertiary';
@@ -47,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             </PressableScale>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

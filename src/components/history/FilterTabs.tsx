@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { DIRECTION_LABELS } from '@/components/session/sessionLabels';
 import { AppText } from '@/components/ui/AppText';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { TabList } from '@/components/ui/TabList';
 import { colors, durationsMs, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import type { SessionFilter } from '@/services/storage/session';
 
@@ -21,7 +22,7 @@ export function FilterTabs({ selectedFilter, onSelect }: FilterTabsProps) {
   const [tabLayouts, setTabLayouts] = useState<Partial<Record<SessionFilter, LayoutRectangle>>>({});
   const selectedLayout = tabLayouts[selectedFilter];
   return (
-    <View role="tablist" style={styles.tabs}>
+    <TabList style={styles.tabs}>
       {FILTERS.map((filter) => {
         const isSelected = filter === selectedFilter;
         return (
@@ -44,7 +45,7 @@ export function FilterTabs({ selectedFilter, onSelect }: FilterTabsProps) {
       {selectedLayout && (
         <Underline left={selectedLayout.x + TAB_PADDING} width={selectedLayout.width - 2 * TAB_PADDING} />
       )}
-    </View>
+    </TabList>
   );
 }
 

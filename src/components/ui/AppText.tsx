@@ -13,9 +13,10 @@ export interface AppTextProps extends TextProps {
   isChrome?: boolean;
 }
 
-const ParentTextContext = createContext<{ maxFontScale: number; isMono: boolean }>({
+const ParentTextContext = createContext<{ maxFontScale: number; isMono: boolean; canShrink: boolean }>({
   maxFontScale: maxFontScales.content,
   isMono: false,
+  canShrink: false,
 });
 
 export function AppText({
@@ -31,7 +32,8 @@ export function AppText({
   const isMono = 'fontFamily' in typography[variant];
   const parentText = use(ParentTextContext);
   const maxFontScale = isChrome ? maxFontScales.chrome : parentText.maxFontScale;
-  const ownText = useMemo(() => ({ maxFontScale, isMono }), [maxFontScale, isMono]);
+  const canShrink = textProps.adjustsFontSizeToFit ?? parentText.canShrink;
+  const ownText = useMemo(() => ({ maxFontScale, isMono, canShrink }), [maxFontScale, isMono, canShrink]);
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
@@ -44,6 +46,7 @@ export function AppText({
         { color: colors[color] },
         isBold && (isMono ? styles.monoBold : styles.bold),
         isCentered && styles.centered,
+        canShrink && styles.naturalLineHeight,
         style,
       ]}
     >
@@ -74,4 +77,6 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '600' },
   monoBold: { fontFamily: fontFamilies.monoBold },
   centered: { textAlign: 'center' },
+  // A fixed line height does not shrink. When rounding makes the view shorter than it, iOS shrinks the text to 4 points.
+  naturalLineHeight: { lineHeight: undefined },
 });

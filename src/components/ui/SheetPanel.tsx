@@ -64,7 +64,8 @@ export function SheetPanel({
   }, [isOpen]);
 
   return (
-    <Overlay onAccessibilityEscape={onClose} style={styles.overlay}>
+    // A flattened view would not receive VoiceOver's escape gesture.
+    <Overlay collapsable={false} onAccessibilityEscape={onClose} style={styles.overlay}>
       {isModal && (
         <FadeView isVisible={isOpen} style={StyleSheet.absoluteFill}>
           <Pressable

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { useConfirm } from '@/context/ConfirmContext';
@@ -6,9 +6,49 @@ import { useToast } from '@/context/ToastContext';
 
 import { advanceTime, pressButton, pressRole } from '../../../test/interactions';
 import { renderComponent } from '../../../test/renderComponent';
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ModePickerSheet } from './ModePickerSheet';
+import { Slider } from './Slider';
+
+describe('AppText', () => {
+  it.each([
+    { adjustsFontSizeToFit: false, lineHeight: 16 },
+    { adjustsFontSizeToFit: true, lineHeight: undefined },
+  ])(
+    'with adjustsFontSizeToFit $adjustsFontSizeToFit gives nested text the line height $lineHeight',
+    ({ adjustsFontSizeToFit, lineHeight }) => {
+      renderComponent(
+        <AppText variant="caption" adjustsFontSizeToFit={adjustsFontSizeToFit}>
+          Signal <AppText variant="monoSmall">28</AppText>
+        </AppText>,
+      );
+
+      expect(screen.getByText('28')).toHaveStyle({ lineHeight });
+    },
+  );
+});
+
+describe('Slider', () => {
+  it.each([
+    { actionName: 'increment', value: 0.5, step: undefined, expectedValue: 0.55 },
+    { actionName: 'decrement', value: 0.5, step: 0.25, expectedValue: 0.25 },
+    { actionName: 'increment', value: 0.9, step: 0.25, expectedValue: 1 },
+  ])(
+    'moves from $value to $expectedValue on a screen reader’s $actionName',
+    ({ actionName, value, step, expectedValue }) => {
+      const onValueChange = jest.fn();
+      renderComponent(<Slider label="Scale" valueText="1×" value={value} step={step} onValueChange={onValueChange} />);
+
+      fireEvent(screen.getByRole('adjustable', { name: 'Scale' }), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      });
+
+      expect(onValueChange).toHaveBeenCalledWith(expectedValue);
+    },
+  );
+});
 
 describe('Button', () => {
   it.each([
