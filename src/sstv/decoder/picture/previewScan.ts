@@ -1,6 +1,7 @@
 /** A plain discriminator on the raw baseband. It needs no later samples, so a row can be shown as soon as it ends. */
 import type { SampleSource } from '../../dsp/ComplexRingBuffer';
 import { createComplexSignal } from '../../dsp/complexSignal';
+import { repairScanEnds } from './repairScanEnds';
 import { getCenterLevel, LEVELS_PER_RADIAN, type Scan } from './scanLayout';
 
 /** Samples read on each side of the scan, for the low-pass filter. */
@@ -29,6 +30,7 @@ export function previewScan(baseband: SampleSource, scan: Scan, levels: Float32A
     const nextY = imag[index + 1];
     levels[column] = centerLevel + LEVELS_PER_RADIAN * atan2(nextY * x - nextX * y, nextX * x + nextY * y);
   }
+  repairScanEnds(levels, scan);
 }
 
 /** Writes the sum of four adjacent samples with the weights 1, 2, 2, 1, which passes about 1100 to 2700 Hz. */

@@ -22,6 +22,7 @@ export interface Scan {
   planeIndex: number;
   /** Counts the scans of the plane from the top. */
   scanIndex: number;
+  isChroma: boolean;
   firstRow: number;
   rowCount: number;
   /** Fractional baseband index. */
@@ -51,6 +52,7 @@ export function listScans(mode: Mode, lineIndex: number, line: LineEstimate): Sc
       scans.push({
         planeIndex,
         scanIndex: firstRow / rowCount,
+        isChroma: segment.channel === 'cb' || segment.channel === 'cr',
         firstRow,
         rowCount,
         startIndex,

@@ -5,6 +5,7 @@ import { createNoisyRow, type NoisyRow, type ScanPlane } from '../noisyRow';
 import { listPlaneFormats, type PlaneFormat } from '../scanLayout';
 import { BAND_HEIGHT } from './blockSpectra';
 import { concealImpulses } from './concealImpulses';
+import { discountRepeatedNoise } from './discountRepeatedNoise';
 import { convertFromOpponent, convertToOpponent, shareErrorPowers } from './opponentColors';
 import { StripTransform } from './StripTransform';
 import { WienerFilter } from './WienerFilter';
@@ -56,6 +57,8 @@ export class Denoiser {
   private readRow(rowIndex: number, planeRows: NoisyRow[]): void {
     this.formats.forEach(({ rowsPerScan }, planeIndex) => {
       concealImpulses(this.planes[planeIndex], Math.floor(rowIndex / rowsPerScan), planeRows[planeIndex]);
+      if (this.isRgb || planeIndex === 0)
+        discountRepeatedNoise(this.planes[planeIndex], rowIndex, planeRows[planeIndex]);
     });
     if (!this.isRgb) return;
     convertToOpponent(planeRows.map((row) => row.levels));

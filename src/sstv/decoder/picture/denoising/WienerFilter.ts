@@ -21,9 +21,9 @@ const CENTER_WEIGHT = 0.35;
 /** This multiple of the noise power is subtracted, so that random peaks of noise rarely pass. */
 const OVERSUBTRACTION = 1.35;
 /** A typical picture's power at 0.1 cycles per pixel, in squared levels, and the exponent of its fall with frequency. */
-const LUMA_PRIOR = 1200;
+const LUMA_PRIOR = 1000;
 const CHROMA_PRIOR = 20;
-const PRIOR_EXPONENT = 3.4;
+const PRIOR_EXPONENT = 3.8;
 /** The prior grows with a block's mean SNR, starting from this multiple in a flat block. */
 const MIN_ACTIVITY = 0.08;
 /** Colour changes where brightness does, so this fraction of a luma bin's power is expected in chroma. */
