@@ -45,7 +45,7 @@ export class HeaderDetector {
   processFrame(): Header | null {
     this.appendBitRatios();
     const startBitRatios = this.bitRatios[CODE_BIT_COUNT * HOPS_PER_BIT];
-    for (let syncBin = MIN_SYNC_BIN; syncBin <= MAX_SYNC_BIN; syncBin++) {
+    for (let syncBin = MIN_SYNC_BIN, lastBin = MAX_SYNC_BIN; syncBin <= lastBin; syncBin++) {
       if (startBitRatios[syncBin] >= MIN_START_BIT_RATIO && this.measureCodeBits(syncBin) >= MIN_MEAN_BIT_RATIO) {
         this.readMatch(getOffsetHz(syncBin));
       }
@@ -62,7 +62,7 @@ export class HeaderDetector {
     const [current] = bitRatios.splice(-1);
     const entering = this.bank.getFrame(0);
     const leaving = this.bank.getFrame(FRAMES_PER_BIT);
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
+    for (let bin = 0, binCount = BIN_COUNT; bin < binCount; bin++) {
       current[bin] = previous[bin] + (entering[bin] - leaving[bin]) / FRAMES_PER_BIT;
     }
     bitRatios.unshift(current);

@@ -26,7 +26,7 @@ export class SyncFolder {
     const { peakContrasts } = this;
     const lineFraction = (centerIndex / this.geometry.period) % 1;
     const means = this.means[Math.floor(lineFraction * this.means.length)];
-    for (let bin = MIN_SYNC_BIN; bin <= MAX_SYNC_BIN; bin++) {
+    for (let bin = MIN_SYNC_BIN, lastBin = MAX_SYNC_BIN; bin <= lastBin; bin++) {
       const mean = (1 - LINE_WEIGHT) * means[bin] + LINE_WEIGHT * contrasts[bin];
       means[bin] = mean;
       if (mean > MIN_PEAK_CONTRAST && mean > peakContrasts[bin]) {

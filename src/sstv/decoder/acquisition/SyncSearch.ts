@@ -34,7 +34,7 @@ export class SyncSearch {
     const after = bank.getFrame(0);
     const center = bank.getFrame(CONTRAST_FRAME_DISTANCE);
     const before = bank.getFrame(2 * CONTRAST_FRAME_DISTANCE);
-    for (let bin = MIN_SYNC_BIN; bin <= MAX_SYNC_BIN; bin++)
+    for (let bin = MIN_SYNC_BIN, lastBin = MAX_SYNC_BIN; bin <= lastBin; bin++)
       contrasts[bin] = center[bin] - (before[bin] + after[bin]) / 2;
     for (let index = 0; index < searches.length; index++) searches[index].folder.addFrame(contrasts, centerIndex);
   }
