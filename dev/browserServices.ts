@@ -11,29 +11,18 @@ import { BrowserAudioPlayer } from './transmit/BrowserAudioPlayer';
 import { BrowserPhotoPicker } from './transmit/BrowserPhotoPicker';
 
 const LOW_VOLUME_SCENARIO = 'low-volume';
-const CRASH_SCENARIO = 'transmit-crash';
 
 /** The values of the `scenario` query parameter. */
-export const SCENARIO_NAMES = [
-  ...Object.keys(RECEIVE_SCENARIOS),
-  ...STORAGE_SCENARIOS,
-  LOW_VOLUME_SCENARIO,
-  CRASH_SCENARIO,
-];
+export const SCENARIO_NAMES = [...Object.keys(RECEIVE_SCENARIOS), ...STORAGE_SCENARIOS, LOW_VOLUME_SCENARIO];
 
 /** Builds fakes of the hardware that a browser lacks. Each area uses its default unless `scenarioName` is its own. */
 export async function createBrowserServices(scenarioName: string | null): Promise<Services> {
-  const photoPicker = new BrowserPhotoPicker();
   return {
     ...(await createDevStorageDevices(scenarioName)),
     pcmSource: createSamplePcmSource(scenarioName),
     audioPlayer: new BrowserAudioPlayer(),
     systemVolume: new FakeSystemVolume(scenarioName === LOW_VOLUME_SCENARIO ? 0.3 : 1),
-    // Transmit reads this while it renders, so the error reaches the error boundary.
-    get photoPicker() {
-      if (scenarioName === CRASH_SCENARIO) throw new Error(`Simulated by the scenario ${CRASH_SCENARIO}`);
-      return photoPicker;
-    },
+    photoPicker: new BrowserPhotoPicker(),
     loadCallsignFont: loadBundledCallsignFont,
     haptics: new FakeHaptics(),
     keepAwake: new FakeKeepAwake(),

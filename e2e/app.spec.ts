@@ -55,10 +55,10 @@ test('opens and closes a sheet under Reduce Motion', async ({ page, app }) => {
 });
 
 test('restarts at Receive after a rendering error', async ({ page, app }) => {
-  await app.open({ scenario: 'transmit-crash' });
+  await app.open({ scenario: 'history-crash' });
   // Expo's development overlay would cover the app's own error screen.
   await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
-  await app.openTab('Transmit');
+  await app.openTab('History');
   await app.takeScreenshot('crash');
 
   await app.tapButton('Try again');

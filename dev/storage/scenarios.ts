@@ -43,6 +43,7 @@ const SETUP_STEPS: Record<string, SetupStep[]> = {
   'history-large': [addSampleHistory, addOldSessions],
   'history-loading': [replaceSessionReads(() => new Promise(() => {}))],
   'history-error': [replaceSessionReads(() => Promise.reject(new Error('disk I/O error')))],
+  'history-crash': [addSampleHistory, executeSql(`UPDATE Session SET modeId = 'invalid'`)],
   'missing-files': [
     addSampleHistory,
     ({ fileStore }) => fileStore.deleteDirectory(fileStore.listDirectory('sessions')[0]),

@@ -21,6 +21,7 @@ export function ReceiverProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
+      receiver.setAppActive(appState === 'active');
       if (appState === 'active') void receiver.refreshPermission();
     });
     return () => {

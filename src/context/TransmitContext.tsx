@@ -23,12 +23,17 @@ const FAILURE_TOASTS: Record<TransmitFailure, ToastMessage> = {
     title: 'The original photo is missing',
     description: 'Choose it again from your library.',
   },
+  renderFailed: {
+    kind: 'error',
+    title: 'Couldn’t prepare the picture',
+    description: 'Try again, or choose another photo.',
+  },
   storageFull: createStorageToast(),
 };
 
 const TransmitContext = createContext<TransmitController | null>(null);
 
-/** Holds the draft for as long as the Transmit tab is mounted. */
+/** Holds the draft app-wide, because History can also start one. */
 export function TransmitProvider({ children }: PropsWithChildren) {
   const { photoPicker, loadCallsignFont } = useServices();
   const { showToast } = useToast();

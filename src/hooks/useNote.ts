@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSessionStore } from '@/context/StorageContext';
-import type { Session } from '@/services/storage/session';
+import { MAX_NOTE_LENGTH, type Session } from '@/services/storage/session';
 
 /** Every edit is written at once, so that neither leaving the screen nor a kill can lose it. */
 export function useNote(session: Session) {
@@ -16,7 +16,9 @@ export function useNote(session: Session) {
     );
   }
 
-  function editNote(text: string) {
+  function editNote(input: string) {
+    // Text that an input method is still composing can exceed the field's `maxLength`.
+    const text = input.slice(0, MAX_NOTE_LENGTH);
     setNote(text);
     saveNote(text);
   }

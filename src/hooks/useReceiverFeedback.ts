@@ -19,7 +19,7 @@ export function useReceiverFeedback(receiver: ReceiveController): void {
   const handleNotice = useEffectEvent((notice: ReceiverNotice) => {
     if (notice === 'pictureComplete') return haptics.trigger('success');
     if (notice === 'permissionDenied') return haptics.trigger('error');
-    const settingsAction = { label: 'Open settings', onPress: () => void systemSettings.open() };
+    const settingsAction = { label: 'Settings', onPress: () => void systemSettings.open() };
     showToast({
       kind: 'error',
       ...NOTICE_TEXTS[notice],

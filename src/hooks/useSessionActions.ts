@@ -6,7 +6,6 @@ import { createStorageToast } from '@/context/storageToast';
 import { useToast } from '@/context/ToastContext';
 import type { SharedMimeType } from '@/services/device/ShareSheet';
 import type { Session } from '@/services/storage/session';
-import { createShareCopy } from '@/services/storage/shareCopies';
 
 import { useLeaveAppGuard } from './useLeaveAppGuard';
 import { usePhotoPermission } from './usePhotoPermission';
@@ -20,7 +19,7 @@ class MissingFileError extends Error {}
 
 /** Save to Photos, Share image and Export WAV. One runs at a time, and a failure shows a toast instead of rejecting. */
 export function useSessionActions() {
-  const { fileStore, photoLibrary, shareSheet } = useServices();
+  const { photoLibrary, shareSheet } = useServices();
   const store = useSessionStore();
   const { showToast } = useToast();
   const guardLeaveApp = useLeaveAppGuard();
@@ -32,7 +31,7 @@ export function useSessionActions() {
     const session = await store.getSession(id);
     const path = session?.[column];
     if (!path || !store.hasFile(path)) throw new MissingFileError(`Session ${id} has no file at ${column}`);
-    return store.getUri(await createShareCopy(fileStore, session, path));
+    return store.createShareUri(session, path);
   }
 
   async function shareFile(id: string, column: FileColumn, mimeType: SharedMimeType): Promise<boolean> {

@@ -3,12 +3,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import * as format from '@/text/format';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { pressButton, pressRole } from '../interactions';
-import { playWav, pressAndSettle } from '../receive/receiveActions';
+import { pressAndSettle, pressButton, pressRole } from '../interactions';
+import { playWav } from '../receive/receiveActions';
 import { createHeader, createRows } from '../receive/receiveSignals';
 import { launchApp, renderApp } from '../renderApp';
 import { takeNetworkRequests } from '../setup/networkGuard';
-import { choosePhoto, generateAudio, querySessions, typeCallsign } from '../transmit/transmitActions';
+import { querySessions } from '../storage/querySessions';
+import { choosePhoto, generateAudio, typeCallsign } from '../transmit/transmitActions';
 
 async function pressButtons(...names) {
   for (const name of names) await pressAndSettle(name);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { startOfToday } from 'date-fns/startOfToday';
 
 import { openStorage } from '@/services/storage/openStorage';
@@ -7,12 +7,15 @@ import { PAGE_SIZE } from '@/services/storage/SessionTable';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { advanceTime, pressButton, pressRole } from '../interactions';
-import { createHeader, createRows, createWav } from '../receive/receiveSignals';
-import { createSilence } from '../signals/audio';
+import { playWav } from '../receive/receiveActions';
+import { createHeader, createRows } from '../receive/receiveSignals';
 import { launchApp, renderApp } from '../renderApp';
+import { createSilence } from '../signals/audio';
 import { insertSessionRows } from '../storage/insertSessionRows';
+import { querySessions } from '../storage/querySessions';
 import { renderWithSessions } from '../storage/renderWithSessions';
 import { addReception, addTransmission, createProgress } from '../storage/sessionBuilders';
+import { createPng } from '../transmit/createPng';
 
 const EMPTY_MESSAGE = 'No images yet — start receiving or transmit a photo';
 const ROW_NAME = /^Robot 36, /;
@@ -21,16 +24,11 @@ function listRowLabels(): string[] {
   return screen.queryAllByLabelText(ROW_NAME).map((row) => row.props.accessibilityLabel);
 }
 
-async function playAudio(services, ...parts: Float32Array[]) {
-  await act(async () => services.pcmSource.playWav(createWav(...parts)));
-  await advanceTime(0);
-}
-
 async function openReceivedPicture({ keepAudio }) {
   const services = await renderApp({ initialUrl: '/history', settings: { keepAudio } });
   await pressButton('Start receiving');
   await pressRole('tab', 'History');
-  await playAudio(services, createHeader(), createRows(), createSilence(2));
+  await playWav(services, createHeader(), createRows(), createSilence(2));
   await pressButton(/^Robot 36, Received, .*Complete/);
   await screen.findByText('Save to Photos');
 }
@@ -46,7 +44,7 @@ it('acceptance check 1: a fresh install shows the empty message and has no recor
   await pressRole('tab', 'History');
 
   expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
-  expect(await (await services.openDatabase()).query('SELECT id FROM Session')).toEqual([]);
+  expect(await querySessions(services)).toEqual([]);
 });
 
 it('acceptance check 6: with keepAudio on, the detail offers Play audio and Export WAV', async () => {
@@ -128,6 +126,15 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('opens the photo picker from the empty state', async () => {
+  const { photoPicker } = await renderApp({ initialUrl: '/history' });
+  photoPicker.photoBytes = createPng(8, 4, () => [0, 128, 128]);
+
+  await pressButton('Choose photo');
+
+  expect(await screen.findByRole('button', { name: 'Generate' })).toBeOnTheScreen();
+});
+
 it('loads a long history page by page, and mounts only the first rows', async () => {
   const services = createFakeServices();
   await openStorage(services);
@@ -146,11 +153,11 @@ it('stores nothing more of a picture that is deleted while it arrives', async ()
   const services = await renderApp({ settings: { keepAudio: true } });
   await pressButton('Start');
   await pressRole('tab', 'History');
-  await playAudio(services, createHeader(), createRows(0, 30));
+  await playWav(services, createHeader(), createRows(0, 30));
 
   await swipeAndPressDelete();
   await pressButton('Delete');
-  await playAudio(services, createRows(30), createSilence(2));
+  await playWav(services, createRows(30), createSilence(2));
 
   expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
   expect(services.fileStore.listFiles()).toEqual([]);

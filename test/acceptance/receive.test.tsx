@@ -6,28 +6,18 @@ import { readRgbaPixels } from '@/services/imaging/rasterize';
 import { getMode } from '@/sstv/modes';
 
 import { changeAppState } from '../appState';
-import { advanceTime, pressButton, pressRole } from '../interactions';
-import { playWav, pressAndSettle, renderListeningApp } from '../receive/receiveActions';
+import { advanceTime, pressAndSettle, pressButton, pressRole } from '../interactions';
+import { playWav, renderListeningApp, renderResultSheet } from '../receive/receiveActions';
 import { createFade, createHeader, createRows, decodePicture } from '../receive/receiveSignals';
 import { renderApp } from '../renderApp';
 import { createSilence } from '../signals/audio';
 import { measureCardError } from '../signals/testCard';
-
-async function querySessions({ openDatabase }) {
-  return (await openDatabase()).query('SELECT * FROM Session');
-}
+import { querySessions } from '../storage/querySessions';
 
 /** Returns the image that Skia draws on the canvas. */
 function readCanvasPicture() {
   const { image } = within(screen.getByLabelText('Received Robot 36 picture')).UNSAFE_getByType(Image).props;
   return { mode: getMode('robot36'), pixels: readRgbaPixels(image.get()) };
-}
-
-async function receiveAndStop(rowCount) {
-  const services = await renderListeningApp();
-  await playWav(services, createHeader(), createRows(0, rowCount));
-  await pressAndSettle('Stop');
-  return services;
 }
 
 async function startWithoutPermission() {
@@ -73,7 +63,7 @@ it('acceptance check 4: a corrupted parity bit shows "Unknown VIS" and creates n
 });
 
 it('acceptance check 5: Stop after 50 lines leaves a partial session of 50 lines in History', async () => {
-  const services = await receiveAndStop(50);
+  const services = await renderResultSheet(50);
 
   await pressAndSettle('Listen again');
   await pressRole('tab', 'History');
@@ -83,7 +73,7 @@ it('acceptance check 5: Stop after 50 lines leaves a partial session of 50 lines
 });
 
 it('acceptance check 12: Save to Photos adds the image at the resolution of its mode', async () => {
-  const { photoLibrary } = await receiveAndStop(240);
+  const { photoLibrary } = await renderResultSheet(240);
 
   await pressButton('Save to Photos');
 
@@ -110,6 +100,18 @@ it('says why reception stopped, over the picture', async () => {
   expect(screen.getByText('Stopped · Microphone interrupted')).toBeOnTheScreen();
 });
 
+it('says why reception stopped when the user returns to another tab', async () => {
+  const { pcmSource } = await renderListeningApp();
+  await pressRole('tab', 'Settings');
+  await act(async () => changeAppState('background'));
+  await act(async () => pcmSource.interruptCapture('background'));
+  await advanceTime(60_000);
+
+  await act(async () => changeAppState('active'));
+
+  expect(screen.getByLabelText('Receiving stopped. App left the screen')).toBeOnTheScreen();
+});
+
 it('decodes from the first row after "Decode as Robot 36"', async () => {
   const services = await renderListeningApp();
   await playWav(services, createHeader({ hasParityError: true }), createRows(0, 30));
@@ -132,7 +134,7 @@ it('receives a fixed mode from its line sync', async () => {
 });
 
 it('shares the picture from the result sheet', async () => {
-  const { shareSheet } = await receiveAndStop(20);
+  const { shareSheet } = await renderResultSheet(20);
 
   await pressButton('Share image');
 
@@ -140,7 +142,7 @@ it('shares the picture from the result sheet', async () => {
 });
 
 it('deletes a discarded picture and listens after "Listen again"', async () => {
-  const services = await receiveAndStop(20);
+  const services = await renderResultSheet(20);
 
   await pressRole('radio', 'Discard');
   await pressAndSettle('Listen again');

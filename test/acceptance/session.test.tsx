@@ -36,6 +36,14 @@ describe('the note', () => {
     expect(await store.getSession(session.id)).toMatchObject({ note: '14.230 MHz' });
   });
 
+  it('stores the first 200 characters of a longer input', async () => {
+    const { store, session } = await renderWithSessions(addReception);
+
+    await typeNote('x'.repeat(205));
+
+    expect(await store.getSession(session.id)).toMatchObject({ note: 'x'.repeat(200) });
+  });
+
   it('reports a failed save, and is stored when the session is opened again', async () => {
     const { services, store, session } = await renderWithSessions(addReception);
     jest.spyOn(await services.openDatabase(), 'run').mockRejectedValueOnce(new Error('database or disk is full'));
@@ -153,6 +161,15 @@ it('restores the photo, framing, callsign and mode on Re-encode', async () => {
   expect(await screen.findByRole('radio', { name: 'Free', checked: true })).toBeOnTheScreen();
   expect(screen.queryByText('No image chosen')).toBeNull();
   for (const text of ['1.50×', 'N0CALL', 'PD 90']) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('explains a Re-encode whose source photo is missing', async () => {
+  const { services, session } = await renderWithSessions(addTransmission);
+  services.fileStore.deleteFile(session.sourcePath);
+
+  await pressButton('Re-encode');
+
+  expect(await screen.findByText('The original photo is missing')).toBeOnTheScreen();
 });
 
 it('explains missing files, and offers no action that needs them', async () => {

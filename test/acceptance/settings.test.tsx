@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { SettingsStore } from '@/services/storage/SettingsStore';
 
-import { pressButton, pressRole } from '../interactions';
+import { changeAppState } from '../appState';
+import { pressAndSettle, pressButton, pressRole } from '../interactions';
+import { renderResultSheet } from '../receive/receiveActions';
 import { renderApp } from '../renderApp';
 import { renderWithSessions } from '../storage/renderWithSessions';
 import { addReception, addTransmission } from '../storage/sessionBuilders';
@@ -43,6 +45,24 @@ it('leaves auto-save off, and says why, when Photos access is denied', async () 
 
   expect(screen.getByText('Photos access is off')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: /^Auto-save/ })).not.toBeChecked();
+});
+
+it('does not auto-save a picture that the user has saved from the result sheet', async () => {
+  const { photoLibrary } = await renderResultSheet(20, { autoSave: true });
+
+  await pressAndSettle('Save to Photos');
+  await pressAndSettle('Listen again');
+
+  expect(photoLibrary.savedImages).toHaveLength(1);
+});
+
+it('says that Discard leaves a copy that auto-save has already written', async () => {
+  await renderResultSheet(20, { autoSave: true });
+  await act(async () => ['background', 'active'].forEach(changeAppState));
+
+  await pressRole('radio', 'Discard');
+
+  expect(screen.getByText('The copy in Photos stays')).toBeOnTheScreen();
 });
 
 it('applies a setting that cannot be stored, with a warning', async () => {

@@ -6,6 +6,9 @@ import type { Settings } from '@/services/storage/settings';
 import { createFakeStorageDevices } from '../fakes/createFakeStorageDevices';
 import { FakePcmSource } from '../fakes/FakePcmSource';
 import { SAMPLE_RATE } from '../signals/audio';
+import { createFade, createHeader, createRows } from './receiveSignals';
+
+type TestReceiver = Awaited<ReturnType<typeof createTestReceiver>>;
 
 /** Builds an idle receiver on the real decoder and real storage, and switches to fake timers. */
 export async function createTestReceiver(settings: Partial<Settings> = {}) {
@@ -46,5 +49,19 @@ export async function createTestReceiver(settings: Partial<Settings> = {}) {
 export async function startTestReceiver(settings?: Partial<Settings>) {
   const context = await createTestReceiver(settings);
   await context.receiver.start();
+  return context;
+}
+
+/** Receives 20 rows and stops, which opens the result sheet. */
+export async function receiveAndStop(context: TestReceiver): Promise<TestReceiver> {
+  await context.receiver.start();
+  await context.playAudio(createHeader(), createRows(0, 20));
+  await context.stopReceiver();
+  return context;
+}
+
+/** Receives 20 rows and then a fade until row 64, which opens the result sheet while the picture can still resume. */
+export async function receiveAndLoseSignal(context: TestReceiver): Promise<TestReceiver> {
+  await context.playAudio(createHeader(), createRows(0, 20), createFade(20, 64));
   return context;
 }

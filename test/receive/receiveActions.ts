@@ -1,17 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { Settings } from '@/services/storage/settings';
+
 import type { FakeServices } from '../fakes/createFakeServices';
-import { advanceTime, pressButton } from '../interactions';
+import { advanceTime, pressAndSettle, SETTLE_MS } from '../interactions';
 import { renderApp } from '../renderApp';
-import { createWav } from './receiveSignals';
-
-/** Longer than the delay of the result sheet, and than the interval within which a second tap is ignored. */
-const SETTLE_MS = 500;
-
-export async function pressAndSettle(name: string | RegExp): Promise<void> {
-  await pressButton(name);
-  await advanceTime(SETTLE_MS);
-}
+import { createHeader, createRows, createWav } from './receiveSignals';
 
 export async function renderListeningApp(options?: Parameters<typeof renderApp>[0]): Promise<FakeServices> {
   const services = await renderApp(options);
@@ -24,4 +18,12 @@ export async function renderListeningApp(options?: Parameters<typeof renderApp>[
 export async function playWav({ pcmSource }: FakeServices, ...parts: Float32Array[]): Promise<void> {
   await act(async () => pcmSource.playWav(createWav(...parts)));
   await advanceTime(SETTLE_MS);
+}
+
+/** Receives `rowCount` rows and presses Stop. */
+export async function renderResultSheet(rowCount: number, settings?: Partial<Settings>): Promise<FakeServices> {
+  const services = await renderListeningApp({ settings });
+  await playWav(services, createHeader(), createRows(0, rowCount));
+  await pressAndSettle('Stop');
+  return services;
 }

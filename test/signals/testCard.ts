@@ -13,6 +13,12 @@ export function createTestCard({ width, height }: Mode): Uint8Array {
   return pixels;
 }
 
+/** Returns the mean absolute error, in levels, of the opaque RGBA `pixels` against the start of `expectedPixels`. */
+export function measurePixelError(pixels: Uint8Array, expectedPixels: Uint8Array): number {
+  const errorSum = pixels.reduce((sum, level, index) => sum + Math.abs(level - expectedPixels[index]), 0);
+  return errorSum / ((pixels.length / 4) * 3);
+}
+
 interface Image {
   mode: Mode;
   pixels: Uint8Array;
@@ -26,11 +32,9 @@ export function measureCardError(
   { mode, pixels }: Image,
   { startRow = 0, endRow = mode.height, rowOffset = 0 } = {},
 ): number {
-  const card = createTestCard(mode);
   const rowByteCount = mode.width * 4;
-  let errorSum = 0;
-  for (let index = startRow * rowByteCount; index < endRow * rowByteCount; index++) {
-    errorSum += Math.abs(pixels[index] - card[index + rowOffset * rowByteCount]);
-  }
-  return errorSum / ((endRow - startRow) * mode.width * 3);
+  return measurePixelError(
+    pixels.subarray(startRow * rowByteCount, endRow * rowByteCount),
+    createTestCard(mode).subarray((startRow + rowOffset) * rowByteCount),
+  );
 }

@@ -1,16 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Session } from '@/services/storage/session';
+import { PLAY_LOCKOUT_MS } from '@/services/playback/PlaybackController';
 import type { Settings } from '@/services/storage/settings';
 
 import type { FakeServices } from '../fakes/createFakeServices';
-import { advanceTime, pressButton } from '../interactions';
-import { pressAndSettle } from '../receive/receiveActions';
+import { advanceTime, pressAndSettle, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { createPng } from './createPng';
 
 /** Fit doubles this size in a 320×256 frame, and leaves 48 black rows above and below it. */
-export const PHOTO_SIZE = { width: 160, height: 80 };
+const PHOTO_SIZE = { width: 160, height: 80 };
 
 export function getPhotoColor(x: number, y: number): number[] {
   return [40 + x, 40 + 2 * y, 200 - x];
@@ -36,15 +35,10 @@ export async function renderGeneratedAudio(settings?: Partial<Settings>): Promis
 
 export async function generateAudio(): Promise<void> {
   await pressAndSettle('Generate');
-  // The buttons under the finished audio ignore touches at first.
-  await advanceTime(500);
+  await advanceTime(PLAY_LOCKOUT_MS);
 }
 
 export async function typeCallsign(text: string): Promise<void> {
   await pressButton(/^Callsign/);
   fireEvent.changeText(screen.getByLabelText('Callsign text'), text);
-}
-
-export async function querySessions({ openDatabase }: FakeServices): Promise<Session[]> {
-  return (await openDatabase()).query<Session>('SELECT * FROM Session ORDER BY startedAt');
 }

@@ -11,6 +11,7 @@ import { ResultSheet } from '@/components/receive/ResultSheet';
 import { SignalPanel } from '@/components/receive/SignalPanel';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader, useHeaderHeight } from '@/components/ui/ScreenHeader';
+import { useInterruptionToast } from '@/hooks/useInterruptionToast';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 /** That of the tallest modes, 320×256. */
@@ -22,6 +23,7 @@ export default function ReceiveScreen() {
   const isFocused = useIsFocused();
   const maxCanvasHeight = useSafeAreaFrame().width / CANVAS_ASPECT_RATIO;
   const canvasTop = useSafeAreaInsets().top + useHeaderHeight();
+  useInterruptionToast(!isFocused);
 
   return (
     <Screen footer={<ReceiveControls />}>

@@ -1,10 +1,8 @@
-import { TransmitScreen } from '@/components/transmit/TransmitScreen';
-import { TransmitProvider } from '@/context/TransmitContext';
+import { FramingScreen } from '@/components/transmit/FramingScreen';
+import { OutputScreen } from '@/components/transmit/OutputScreen';
+import { useTransmitState } from '@/context/TransmitContext';
 
-export default function TransmitRoute() {
-  return (
-    <TransmitProvider>
-      <TransmitScreen />
-    </TransmitProvider>
-  );
+export default function TransmitScreen() {
+  const transmission = useTransmitState((state) => state.transmission);
+  return transmission ? <OutputScreen transmission={transmission} /> : <FramingScreen />;
 }

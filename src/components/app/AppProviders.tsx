@@ -7,6 +7,7 @@ import { PlaybackProvider } from '@/context/PlaybackContext';
 import { ReceiverProvider } from '@/context/ReceiverContext';
 import { StorageProvider } from '@/context/StorageContext';
 import { ToastProvider } from '@/context/ToastContext';
+import { TransmitProvider } from '@/context/TransmitContext';
 
 /** The app-wide state. Each provider may use those above it. */
 export function AppProviders({ children }: PropsWithChildren) {
@@ -16,7 +17,9 @@ export function AppProviders({ children }: PropsWithChildren) {
         <ConfirmProvider>
           <StorageProvider ErrorScreen={StorageErrorScreen}>
             <ReceiverProvider>
-              <PlaybackProvider>{children}</PlaybackProvider>
+              <PlaybackProvider>
+                <TransmitProvider>{children}</TransmitProvider>
+              </PlaybackProvider>
             </ReceiverProvider>
           </StorageProvider>
         </ConfirmProvider>

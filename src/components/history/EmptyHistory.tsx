@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useReceiver } from '@/context/ReceiverContext';
+import { useChoosePhoto } from '@/hooks/useChoosePhoto';
 import type { SessionFilter } from '@/services/storage/session';
 
 const MESSAGES: Record<SessionFilter, string> = {
@@ -16,10 +17,16 @@ const MESSAGES: Record<SessionFilter, string> = {
 
 export function EmptyHistory({ filter }: { filter: SessionFilter }) {
   const receiver = useReceiver();
+  const choosePhoto = useChoosePhoto();
 
   function startReceiving() {
     router.navigate('/');
     void receiver.start();
+  }
+
+  function startDraft() {
+    router.navigate('/transmit');
+    void choosePhoto();
   }
 
   return (
@@ -36,7 +43,7 @@ export function EmptyHistory({ filter }: { filter: SessionFilter }) {
             variant={filter === 'tx' ? 'primary' : 'neutral'}
             icon="image-outline"
             label="Choose photo"
-            onPress={() => router.navigate('/transmit')}
+            onPress={startDraft}
           />
         )}
       </View>

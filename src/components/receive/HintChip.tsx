@@ -9,8 +9,9 @@ import { colors, MIN_TOUCH_SIZE, radius, spacing, type ColorName } from '@/const
 import { useReceiver, useReceiverState } from '@/context/ReceiverContext';
 import { useHeldValue } from '@/hooks/useHeldValue';
 import { isPictureArriving } from '@/services/receive/receiverState';
-import { STOP_REASON_TEXTS, STORAGE_ERROR_TITLE } from '@/services/receive/receiverText';
+import { STOP_REASON_TEXTS } from '@/services/receive/receiverText';
 import { selectHint, type Hint } from '@/services/receive/selectHint';
+import { STORAGE_ERROR_TITLE } from '@/text/messages';
 
 const HEIGHT = 36;
 const MARGIN = spacing.lg;

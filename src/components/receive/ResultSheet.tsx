@@ -14,9 +14,10 @@ import { useReceiver, useReceiverState } from '@/context/ReceiverContext';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionActions } from '@/hooks/useSessionActions';
 import type { ReceiveResult, ResultSelection } from '@/services/receive/receiverState';
-import { getResultTitle, STORAGE_ERROR_TITLE } from '@/services/receive/receiverText';
+import { getResultTitle } from '@/services/receive/receiverText';
 import type { Session } from '@/services/storage/session';
 import { formatDayAndTime, formatDimensions, formatTimer } from '@/text/format';
+import { STORAGE_ERROR_TITLE } from '@/text/messages';
 
 import { LineCounter } from './LineCounter';
 import { ReadoutRow } from './ReadoutRow';
@@ -95,16 +96,16 @@ function ResultSummary({ result: { mode, isComplete, rowCount, durationMs, reado
 }
 
 function ResultActions({ session }: { session: Session | null }) {
+  const receiver = useReceiver();
   const { saveToPhotos, shareImage } = useSessionActions();
+
+  async function handleSave() {
+    if (session && (await saveToPhotos(session))) receiver.markSavedToPhotos(session);
+  }
+
   return (
     <ActionTileRow>
-      <ActionTile
-        isOnSheet
-        icon="download-outline"
-        label="Save to Photos"
-        disabled={!session}
-        onPress={() => session && void saveToPhotos(session)}
-      />
+      <ActionTile isOnSheet icon="download-outline" label="Save to Photos" disabled={!session} onPress={handleSave} />
       <ActionTile
         isOnSheet
         icon="share-outline"
@@ -134,11 +135,13 @@ function SaveError() {
   );
 }
 
-function KeepSelector({ result: { selection, session, hasSaveFailed, startedAt } }: { result: ReceiveResult }) {
+function KeepSelector({ result }: { result: ReceiveResult }) {
+  const { selection, session, hasSaveFailed, startedAt, isInPhotos } = result;
   const receiver = useReceiver();
   const isKept = selection === 'keep';
   const unsavedTitle = hasSaveFailed ? 'Not saved yet' : 'Saving…';
   const keptTitle = session ? 'Saved in History' : unsavedTitle;
+  const discardDetail = isInPhotos ? 'The copy in Photos stays' : 'When this sheet closes';
   return (
     <View style={styles.keepRow}>
       <View style={styles.keepColumn}>
@@ -146,7 +149,7 @@ function KeepSelector({ result: { selection, session, hasSaveFailed, startedAt }
           {isKept ? keptTitle : 'Will be deleted'}
         </AppText>
         <AppText variant="caption" color="textTertiary" isChrome numberOfLines={2}>
-          {isKept ? formatDayAndTime(startedAt) : 'When this sheet closes'}
+          {isKept ? formatDayAndTime(startedAt) : discardDetail}
         </AppText>
       </View>
       <SegmentedControl<ResultSelection>

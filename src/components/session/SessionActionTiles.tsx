@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ActionTile, ActionTileRow } from '@/components/ui/ActionTile';
 import { WarningBanner } from '@/components/ui/WarningBanner';
 import { useSessionStore } from '@/context/StorageContext';
+import { useTransmitter } from '@/context/TransmitContext';
 import { useSessionActions } from '@/hooks/useSessionActions';
 import type { Session } from '@/services/storage/session';
 
@@ -10,7 +11,13 @@ import { PlaybackControls } from './PlaybackControls';
 
 export function SessionActionTiles({ session, hasImage }: { session: Session; hasImage: boolean }) {
   const { saveToPhotos, shareImage, exportWav } = useSessionActions();
-  const openInTransmit = () => router.dismissTo({ pathname: '/transmit', params: { sessionId: session.id } });
+  const transmitter = useTransmitter();
+
+  function openInTransmit() {
+    void transmitter.loadSession(session.id);
+    router.dismissTo('/transmit');
+  }
+
   return (
     <>
       <ActionTileRow>

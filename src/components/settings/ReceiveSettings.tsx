@@ -25,7 +25,7 @@ export function ReceiveSettings() {
       <SwitchRow
         icon="download-outline"
         title="Auto-save decoded images to Photos"
-        description="Adds each image as it finishes"
+        description="Adds each image that you keep"
         isOn={settings.autoSave}
         onChange={updateAutoSave}
       />

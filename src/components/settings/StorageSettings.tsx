@@ -7,6 +7,7 @@ import { useSessionStore } from '@/context/StorageContext';
 import { createStorageToast } from '@/context/storageToast';
 import { useToast } from '@/context/ToastContext';
 import { useStorageUsage } from '@/hooks/useSessionQueries';
+import { isPictureArriving } from '@/services/receive/receiverState';
 import type { StorageUsage } from '@/services/storage/session';
 import { formatByteCount, MISSING_VALUE } from '@/text/format';
 
@@ -29,8 +30,9 @@ export function StorageSettings() {
   const placeholder = isError ? 'Couldn’t be measured' : 'Measuring…';
 
   async function deleteAllHistory() {
-    const keptItems =
-      receiver.getState().phase === 'receiving' ? 'Copies in Photos and the picture now arriving' : 'Copies in Photos';
+    const keptItems = isPictureArriving(receiver.getState())
+      ? 'Copies in Photos and the picture now arriving'
+      : 'Copies in Photos';
     const isConfirmed = await confirm({
       title: 'Delete all history?',
       subtitle: usage && `${formatSessionCount(usage)} · ${formatTotalSize(usage)}`,

@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useTransmitState, useTransmitter } from '@/context/TransmitContext';
+import { useChoosePhoto } from '@/hooks/useChoosePhoto';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { useLeaveAppGuard } from '@/hooks/useLeaveAppGuard';
 
 import { CallsignSheet } from './CallsignSheet';
 import { DraftOptions } from './DraftOptions';
@@ -18,13 +18,12 @@ import { PlacementControls } from './PlacementControls';
 
 export function FramingScreen() {
   const transmitter = useTransmitter();
-  const guardLeaveApp = useLeaveAppGuard();
+  const choosePhoto = useChoosePhoto();
   const photo = useTransmitState((state) => state.photo);
   const isLoadingPhoto = useTransmitState((state) => state.isLoadingPhoto);
   const [isEditingCallsign, setIsEditingCallsign] = useState(false);
   const gap = useIsCompact() ? spacing.xs : spacing.md;
 
-  const choosePhoto = () => guardLeaveApp(() => transmitter.choosePhoto());
   const mainButton = photo ? (
     <Button label="Generate" icon="pulse" disabled={isLoadingPhoto} onPress={() => transmitter.generateAudio()} />
   ) : (

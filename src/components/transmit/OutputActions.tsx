@@ -7,27 +7,21 @@ import { spacing } from '@/constants/theme';
 import { usePlayback } from '@/context/PlaybackContext';
 import { useTransmitState, useTransmitter } from '@/context/TransmitContext';
 import { useSessionActions } from '@/hooks/useSessionActions';
-import type { Session } from '@/services/storage/session';
+import { useTransmissionAction } from '@/hooks/useTransmissionAction';
+import { PLAY_LOCKOUT_MS } from '@/services/playback/PlaybackController';
 
-/** Generate, Cancel and Play follow each other in one position. A tap meant for one must not reach the next. */
-const TOUCH_DELAY_MS = 300;
-
-/** The buttons at the bottom of the output screen. Mount it anew when `isGenerating` changes. */
+/** The output screen's buttons. They ignore touches at first, so mount them anew when `isGenerating` changes. */
 export function OutputActions({ isGenerating }: { isGenerating: boolean }) {
   const transmitter = useTransmitter();
   const { isPlaying, play, stop } = usePlayback(useTransmitState((state) => state.sessionId));
   const { exportWav } = useSessionActions();
+  const runAction = useTransmissionAction();
   const [acceptsTouches, setAcceptsTouches] = useState(false);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setAcceptsTouches(true), TOUCH_DELAY_MS);
+    const timeout = setTimeout(() => setAcceptsTouches(true), PLAY_LOCKOUT_MS);
     return () => clearTimeout(timeout);
   }, []);
-
-  async function runWithSession(action: (session: Session) => Promise<unknown>) {
-    const session = await transmitter.ensureSession();
-    if (session) await action(session);
-  }
 
   return (
     <FadeView style={[styles.row, !acceptsTouches && styles.inert]}>
@@ -39,13 +33,13 @@ export function OutputActions({ isGenerating }: { isGenerating: boolean }) {
             label="Export WAV"
             icon="document-outline"
             variant="neutral"
-            onPress={() => runWithSession(exportWav)}
+            onPress={() => runAction(exportWav)}
             style={styles.button}
           />
           {isPlaying ? (
             <Button label="Stop" icon="stop" variant="neutral" onPress={stop} style={styles.button} />
           ) : (
-            <Button label="Play" icon="play" onPress={() => runWithSession(play)} style={styles.button} />
+            <Button label="Play" icon="play" onPress={() => runAction(play)} style={styles.button} />
           )}
         </>
       )}

@@ -52,6 +52,26 @@ it.each([
   expect(context.keepAwake.lockCount).toBe(0);
 });
 
+it.each(['finished', 'interrupted'])('ignores a request just after a playback has %s', async (reason) => {
+  const { playback, audioPlayer, session } = await startPlayback();
+  audioPlayer.activePlaybacks[0].end(reason);
+  await jest.advanceTimersByTimeAsync(400);
+
+  await playback.play(session, 1);
+
+  expect(audioPlayer.activePlaybacks).toEqual([]);
+});
+
+it('plays again a second after a playback has finished', async () => {
+  const { playback, audioPlayer, session } = await startPlayback();
+  audioPlayer.activePlaybacks[0].end('finished');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await playback.play(session, 1);
+
+  expect(audioPlayer.activePlaybacks).toHaveLength(1);
+});
+
 it('keeps playing when another session is deleted', async () => {
   const { playback, sessionStore, session } = await startPlayback();
 

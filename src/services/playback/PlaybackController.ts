@@ -6,6 +6,9 @@ import type { Session } from '../storage/session';
 import type { SessionStore } from '../storage/SessionStore';
 import type { SuppressibleHaptics } from '../SuppressibleHaptics';
 
+/** When Play replaces Stop or Cancel by itself, a tap within this reaction time was meant for the previous button. */
+export const PLAY_LOCKOUT_MS = 700;
+
 interface PlaybackDependencies {
   audioPlayer: AudioPlayer;
   keepAwake: KeepAwake;
@@ -27,6 +30,7 @@ interface ActivePlayback {
 export class PlaybackController {
   private readonly emitter = new Emitter();
   private playback: ActivePlayback | null = null;
+  private lastEndTimeMs = -Infinity;
 
   constructor(private readonly dependencies: PlaybackDependencies) {}
 
@@ -41,9 +45,10 @@ export class PlaybackController {
     return this.playback?.sessionId === sessionId ? this.playback.positionMs : 0;
   }
 
-  /** Resolves to whether the playback started: it can be stopped while the microphone is being released. */
+  /** Resolves to false within `PLAY_LOCKOUT_MS` of an end, or after a stop while the microphone is being released. */
   async play({ id: sessionId, audioPath }: Session, volume: number): Promise<boolean> {
     if (audioPath === null) throw new Error(`Session ${sessionId} has no audio`);
+    if (Math.abs(Date.now() - this.lastEndTimeMs) < PLAY_LOCKOUT_MS) return false;
     const { audioPlayer, receiver, sessionStore, onEnd } = this.dependencies;
 
     this.stop();
@@ -67,6 +72,7 @@ export class PlaybackController {
         this.emitter.emit();
       },
       onEnd: (reason) => {
+        this.lastEndTimeMs = Date.now();
         this.stop();
         onEnd(reason);
       },

@@ -20,6 +20,9 @@ const AUDIO_LEAD_IN_S = 0.2;
 
 type PipelineSettings = Pick<Settings, 'keepAudio' | 'slantCorrection'>;
 
+/** Calls a decoder method other than `pushSamples`. */
+export type DecoderCommand = (decoder: SstvDecoder) => DecoderEvent[];
+
 /** What the signal displays draw for one chunk. */
 export interface SignalFrame {
   /** Meter position, from 0 to 1. */
@@ -64,8 +67,7 @@ export class DecodingPipeline {
     return { level, spectra };
   }
 
-  /** Runs a decoder method other than `pushSamples`, and publishes the events that it returns. */
-  runCommand(command: (decoder: SstvDecoder) => DecoderEvent[]): void {
+  runCommand(command: DecoderCommand): void {
     this.publishEvents(command(this.decoder));
   }
 

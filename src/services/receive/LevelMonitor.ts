@@ -4,7 +4,7 @@ export type LevelRating = 'off' | 'silent' | 'quiet' | 'good' | 'tooLoud';
 
 const METER_RANGE_DB = 60;
 /** -42 dB: above the noise of a quiet room, and below a radio at arm's length. */
-export const QUIET_LEVEL = 0.3;
+const QUIET_LEVEL = 0.3;
 /** -6 dB: a room's resonances make some tones that much louder than the mean, so they clip. */
 export const TOO_LOUD_LEVEL = 0.9;
 /** A microphone delivers exact zeros for a moment when it starts, which must not count as silence. */

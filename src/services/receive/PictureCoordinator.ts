@@ -2,6 +2,7 @@ import type { DecoderEvent, Picture, PictureOutcome } from '@/sstv/decoder/types
 
 import { Emitter } from '../Emitter';
 import type { StateStore } from '../StateStore';
+import type { Session } from '../storage/session';
 import { AutoSaver } from './AutoSaver';
 import type { ReceiverDependencies } from './ReceiverDependencies';
 import type { ReceiverNotice, ReceiverState, ResultSelection } from './receiverState';
@@ -19,17 +20,21 @@ export class PictureCoordinator {
   /** The recorder of the arriving picture. */
   openRecorder: SessionRecorder | null = null;
 
-  private readonly sheet = new ResultSheetModel(() => this.publishState());
+  private readonly sheet = new ResultSheetModel({
+    onOpen: () => this.publishState(),
+    onKeep: (recorder) => this.autoSaveIfKept(recorder),
+  });
   private readonly autoSaver: AutoSaver;
   /** Recorders whose last write failed, oldest first. */
   private unsavedRecorders: SessionRecorder[] = [];
+  private isAppActive = true;
 
   constructor(
     private readonly dependencies: ReceiverDependencies,
     private readonly store: StateStore<ReceiverState>,
     private readonly onNotice: (notice: ReceiverNotice) => void,
   ) {
-    this.autoSaver = new AutoSaver(dependencies, onNotice);
+    this.autoSaver = new AutoSaver(dependencies, { onSaved: (session) => this.markSavedToPhotos(session), onNotice });
     dependencies.sessionStore.subscribe(({ type, sessionIds }) => {
       if (type === 'deleted') this.handleDeletion(sessionIds);
     });
@@ -48,9 +53,25 @@ export class PictureCoordinator {
     this.publishState({ hasNewPixels: true });
   }
 
+  /** Ends the arriving picture as it is, when its decoder can no longer do so. */
+  abortPicture(): void {
+    if (this.openRecorder) this.endPicture(this.openRecorder, this.openRecorder.hasEnoughRows ? 'partial' : 'dropped');
+    this.publishState({ hasNewPixels: true });
+  }
+
+  setAppActive(isAppActive: boolean): void {
+    this.isAppActive = isAppActive;
+    if (this.sheet.recorder) this.autoSaveIfKept(this.sheet.recorder);
+  }
+
+  markSavedToPhotos({ id, linesDecoded }: Session): void {
+    if (this.sheet.recorder?.sessionId !== id) return;
+    this.sheet.recorder.photosRowCount = linesDecoded;
+    this.publishState();
+  }
+
   selectResult(selection: ResultSelection): void {
     this.sheet.setSelection(selection);
-    if (this.sheet.recorder) this.autoSaveIfKept(this.sheet.recorder);
     this.publishState();
   }
 
@@ -125,8 +146,10 @@ export class PictureCoordinator {
     this.publishState();
   }
 
+  /** Add-only access cannot take a picture back, so auto-save waits for the sheet unless the user has left the app. */
   private autoSaveIfKept(recorder: SessionRecorder): void {
-    if (!this.sheet.isMarkedForDiscard(recorder)) void this.autoSaver.saveIfDue(recorder);
+    const isSelectionPending = this.isAppActive && this.sheet.recorder === recorder;
+    if (!isSelectionPending && !this.sheet.isMarkedForDiscard(recorder)) void this.autoSaver.saveIfDue(recorder);
   }
 
   private publishState({ hasNewPixels = false } = {}): void {

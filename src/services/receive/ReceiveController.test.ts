@@ -1,3 +1,5 @@
+import { SstvDecoder } from '@/sstv/decoder/SstvDecoder';
+
 import { createTestReceiver, startTestReceiver } from '../../../test/receive/createTestReceiver';
 import { createHeader, createRows } from '../../../test/receive/receiveSignals';
 import { createSilence, SAMPLE_RATE } from '../../../test/signals/audio';
@@ -114,6 +116,63 @@ describe('sample rate', () => {
 
     expect(pcmSource.requestedSampleRate).toBe(48000);
     expect(receiver.getState().phase).toBe('receiving');
+  });
+});
+
+describe('an exception from the decoder', () => {
+  function throwError() {
+    throw new RangeError('Injected decoder error');
+  }
+
+  async function failDuringPicture() {
+    const context = await startTestReceiver();
+    await context.playAudio(createHeader(), createRows(0, 24));
+    const { rowCount } = context.receiver.getState();
+    jest.spyOn(SstvDecoder.prototype, 'pushSamples').mockImplementationOnce(throwError);
+    await context.playAudio(createSilence(1));
+    return { ...context, rowCount };
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('stores the rows received so far', async () => {
+    const { listSessions, rowCount } = await failDuringPicture();
+
+    expect(await listSessions()).toMatchObject([{ status: 'partial', linesDecoded: rowCount }]);
+  });
+
+  it('is reported', async () => {
+    const { notices } = await failDuringPicture();
+
+    expect(notices).toEqual(['decodingFailed']);
+  });
+
+  it('does not prevent the next picture', async () => {
+    const { receiver, playAudio } = await failDuringPicture();
+
+    await playAudio(createHeader(), createRows(0, 10));
+
+    expect(receiver.getState().phase).toBe('receiving');
+  });
+
+  it('stops the receiver when a new decoder throws as well', async () => {
+    const { receiver, playAudio } = await startTestReceiver();
+    await playAudio(createSilence(1));
+    jest.spyOn(SstvDecoder.prototype, 'pushSamples').mockImplementation(throwError);
+
+    await playAudio(createSilence(1));
+
+    expect(receiver.getState()).toMatchObject({ phase: 'idle', stopReason: 'startFailed' });
+  });
+
+  it('does not prevent a stop', async () => {
+    const { receiver, playAudio } = await startTestReceiver();
+    await playAudio(createHeader(), createRows(0, 24));
+    jest.spyOn(SstvDecoder.prototype, 'flush').mockImplementationOnce(throwError);
+
+    await receiver.stop();
+
+    expect(receiver.getState().phase).toBe('idle');
   });
 });
 

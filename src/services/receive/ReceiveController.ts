@@ -4,12 +4,14 @@ import type { ModeId } from '@/sstv/modes';
 import type { PcmCapture, PcmChunk } from '../device/PcmSource';
 import { Emitter } from '../Emitter';
 import { StateStore } from '../StateStore';
-import { DecodingPipeline, type SignalFrame } from './DecodingPipeline';
+import type { Session } from '../storage/session';
+import { DecodingPipeline, type DecoderCommand, type SignalFrame } from './DecodingPipeline';
 import { PictureCoordinator } from './PictureCoordinator';
 import type { ReceiverDependencies } from './ReceiverDependencies';
 import {
   IDLE_INPUT_STATE,
   INITIAL_RECEIVER_STATE,
+  LISTENING_INPUT_STATE,
   type ReceiverNotice,
   type ResultSelection,
   type StopReason,
@@ -62,24 +64,33 @@ export class ReceiveController {
     if (await this.dependencies.pcmSource.hasPermission()) this.store.updateState({ stopReason: null });
   }
 
+  setAppActive(isAppActive: boolean): void {
+    this.pictures.setAppActive(isAppActive);
+  }
+
   setFixedMode(fixedModeId: ModeId | null): void {
     if (fixedModeId === this.getState().fixedModeId) return;
     this.store.updateState({ fixedModeId });
-    this.pipeline?.runCommand((decoder) => decoder.setFixedMode(fixedModeId));
+    this.runCommand((decoder) => decoder.setFixedMode(fixedModeId));
   }
 
   acceptSuggestedMode(): void {
-    this.pipeline?.runCommand((decoder) => decoder.acceptSuggestedMode());
+    this.runCommand((decoder) => decoder.acceptSuggestedMode());
   }
 
   /** Discard takes effect when the sheet closes, but it prevents a resume at once. */
   selectResult(selection: ResultSelection): void {
     this.pictures.selectResult(selection);
-    if (this.pictures.isOpenPictureDiscarded) this.pipeline?.runCommand((decoder) => decoder.endPicture());
+    if (this.pictures.isOpenPictureDiscarded) this.runCommand((decoder) => decoder.endPicture());
   }
 
   closeResult(): void {
     this.pictures.closeResult();
+  }
+
+  /** Records a copy made from the result sheet, which auto-save then does not repeat. */
+  markSavedToPhotos(session: Session): void {
+    this.pictures.markSavedToPhotos(session);
   }
 
   retrySaves(): Promise<void> {
@@ -99,7 +110,7 @@ export class ReceiveController {
       onChunk: (chunk) => this.handleChunk(chunk),
       onInterruption: (reason) => this.closeCapture(reason),
     });
-    if (this.getState().phase === 'starting') this.store.updateState({ phase: 'listening', levelRating: 'quiet' });
+    if (this.getState().phase === 'starting') this.store.updateState(LISTENING_INPUT_STATE);
   }
 
   private closeCapture(stopReason: StopReason | null): void {
@@ -110,21 +121,38 @@ export class ReceiveController {
   }
 
   private closePipeline(): void {
-    this.pipeline?.runCommand((decoder) => decoder.flush());
+    this.runCommand((decoder) => decoder.flush());
     this.pipeline = null;
+  }
+
+  /** After an exception the decoder's state is unknown. Its picture is kept, and the next chunk gets a new decoder. */
+  private abortPipeline(): void {
+    this.pipeline = null;
+    this.store.updateState(LISTENING_INPUT_STATE);
+    this.pictures.abortPicture();
+    this.notices.emit('decodingFailed');
+  }
+
+  private runCommand(command: DecoderCommand): void {
+    try {
+      this.pipeline?.runCommand(command);
+    } catch {
+      this.abortPipeline();
+    }
   }
 
   private handleChunk({ samples, sampleRate }: PcmChunk): void {
     if (this.pipeline?.sampleRate !== sampleRate) this.closePipeline();
-    try {
-      this.pipeline ??= new DecodingPipeline(sampleRate, this.store, this.pictures);
-    } catch {
-      // The decoder refuses a sample rate outside its range.
-      return this.closeCapture('startFailed');
-    }
-
     const settings = this.dependencies.settingsStore.getSettings();
-    this.signalFrames.emit(this.pipeline.pushSamples(samples, settings));
+    const isFirstChunk = this.pipeline === null;
+    try {
+      const pipeline = this.pipeline ?? new DecodingPipeline(sampleRate, this.store, this.pictures);
+      this.signalFrames.emit(pipeline.pushSamples(samples, settings));
+      this.pipeline = pipeline;
+    } catch {
+      // A new decoder that throws at once, as for an unsupported `sampleRate`, would do so for every chunk.
+      return isFirstChunk ? this.closeCapture('startFailed') : this.abortPipeline();
+    }
 
     // A new sample rate setting needs a new capture, which waits until no picture is arriving.
     if (settings.sampleRate !== this.requestedSampleRate && this.getState().phase === 'listening') {

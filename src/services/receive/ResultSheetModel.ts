@@ -6,6 +6,12 @@ export const END_DELAY_MS = 400;
 /** Most fades are shorter, and a sheet that opened for each would hide the signal display while the user retunes. */
 export const SIGNAL_LOST_DELAY_MS = 5000;
 
+interface ResultSheetListener {
+  onOpen(): void;
+  /** Called when the sheet has closed with Keep selected. */
+  onKeep(recorder: SessionRecorder): void;
+}
+
 /** When the result sheet is open, for which picture, and what closing it does. */
 export class ResultSheetModel {
   /** The picture for which the sheet is open or about to open. */
@@ -14,7 +20,7 @@ export class ResultSheetModel {
   private selection: ResultSelection = 'keep';
   private openTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly onChange: () => void) {}
+  constructor(private readonly listener: ResultSheetListener) {}
 
   /** Keeps the sheet and its selection as they are if it is already open for `recorder`. */
   scheduleOpen(recorder: SessionRecorder, delayMs: number): void {
@@ -23,7 +29,7 @@ export class ResultSheetModel {
     clearTimeout(this.openTimer);
     this.openTimer = setTimeout(() => {
       this.isOpen = true;
-      this.onChange();
+      this.listener.onOpen();
     }, delayMs);
   }
 
@@ -42,12 +48,14 @@ export class ResultSheetModel {
     this.recorder = null;
     this.isOpen = false;
     this.selection = 'keep';
-    if (selection === 'discard') recorder?.discardSession();
+    if (!recorder) return;
+    if (selection === 'discard') recorder.discardSession();
+    else this.listener.onKeep(recorder);
   }
 
   getResult(): ReceiveResult | null {
     if (!this.isOpen || !this.recorder) return null;
-    const { picture, status, startedAt, durationMs, hasSaveFailed, session } = this.recorder;
+    const { picture, status, startedAt, durationMs, hasSaveFailed, session, photosRowCount } = this.recorder;
     const { mode, rowCount, snrDb, offsetHz, slantPpm } = picture;
     return {
       mode,
@@ -59,6 +67,7 @@ export class ResultSheetModel {
       selection: this.selection,
       hasSaveFailed,
       session,
+      isInPhotos: photosRowCount !== null,
     };
   }
 }

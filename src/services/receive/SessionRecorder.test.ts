@@ -3,6 +3,7 @@ import { openStorage } from '@/services/storage/openStorage';
 import { startTestReceiver } from '../../../test/receive/createTestReceiver';
 import { createFade, createHeader, createRows, decodePicture } from '../../../test/receive/receiveSignals';
 import { createSilence, SAMPLE_RATE } from '../../../test/signals/audio';
+import { measurePngError } from '../../../test/signals/imageError';
 import { measureCardError } from '../../../test/signals/testCard';
 import { expectConsistentStorage, readWavSamples } from '../../../test/storage/storageAssertions';
 
@@ -73,7 +74,7 @@ describe('fades', () => {
 });
 
 describe('kept audio', () => {
-  /** Receives `parts` with kept audio, and then receives the kept WAV. Returns both sessions with their pixels. */
+  /** Receives `parts` with kept audio, and then receives the kept WAV. Returns both sessions with their PNG files. */
   async function receiveTwice(...parts) {
     const { receiver, pcmSource, fileStore, playAudio, stopReceiver, listSessions } = await startTestReceiver({
       keepAudio: true,
@@ -88,7 +89,7 @@ describe('kept audio', () => {
 
     const results = (await listSessions()).map((session) => ({
       ...session,
-      pixels: decodePicture(fileStore.readBytes(session.imagePath)).pixels,
+      png: fileStore.readBytes(session.imagePath),
     }));
     return { original: results.find((result) => result.id === id), replay: results.find((result) => result.id !== id) };
   }
@@ -101,8 +102,7 @@ describe('kept audio', () => {
     const { original, replay } = await receiveTwice(...createParts());
 
     expect([original.linesDecoded, replay.linesDecoded, replay.visCode]).toEqual([40, 40, visCode]);
-    const errorSum = replay.pixels.reduce((sum, level, index) => sum + Math.abs(level - original.pixels[index]), 0);
-    expect(errorSum / (40 * original.width * 3)).toBeLessThan(1);
+    expect(measurePngError(replay.png, original.png, 40)).toBeLessThan(1);
   });
 
   it('omits the audio before the transmission and after a signal that never returns', async () => {
@@ -184,5 +184,16 @@ describe('deletion during reception', () => {
 
     expect(await listSessions()).toMatchObject([{ linesDecoded: 30, audioPath: expect.any(String) }]);
     await expectConsistentStorage(devices);
+  });
+
+  it('keeps a picture that is in a fade when all history is deleted', async () => {
+    const { sessionStore, playAudio, stopReceiver, listSessions } = await startTestReceiver();
+    await playAudio(createHeader(), createRows(0, 20), createFade(20, 30));
+
+    await sessionStore.deleteAllSessions();
+    await playAudio(createRows(30, 44));
+    await stopReceiver();
+
+    expect(await listSessions()).toMatchObject([{ linesDecoded: 44 }]);
   });
 });

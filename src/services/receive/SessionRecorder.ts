@@ -6,7 +6,7 @@ import type { SessionStore } from '../storage/SessionStore';
 import type { ReceiverNotice } from './receiverState';
 
 /** The most of a picture that is lost when the system kills the app. */
-export const CHECKPOINT_INTERVAL_S = 10;
+const CHECKPOINT_INTERVAL_S = 10;
 
 /** What a recorder needs to know about the capture at the moment when its picture is recognised. */
 export interface RecordingStart {
@@ -32,6 +32,8 @@ export class SessionRecorder {
   hasSaveFailed = false;
   /** The outcome of the latest write; null while that write is pending and after it has failed. */
   session: Session | null = null;
+  /** The row count of the latest copy in Photos, or null without one. */
+  photosRowCount: number | null = null;
 
   private readonly writer: ReceptionWriter;
   private readonly keepsAudio: boolean;

@@ -31,6 +31,7 @@ export interface ReceiveResult {
   hasSaveFailed: boolean;
   /** Null until the picture on screen is stored. */
   session: Session | null;
+  isInPhotos: boolean;
 }
 
 export interface ReceiverState {
@@ -60,6 +61,7 @@ export interface ReceiverState {
 export type ReceiverNotice =
   | 'permissionDenied'
   | 'pictureComplete'
+  | 'decodingFailed'
   | 'audioLost'
   | 'saveFailed'
   | 'discardFailed'
@@ -76,6 +78,13 @@ export const IDLE_INPUT_STATE = {
   remainingS: null,
   readouts: EMPTY_READOUTS,
   levelRating: 'off',
+} satisfies Partial<ReceiverState>;
+
+/** The same fields before a decoder's first chunk. */
+export const LISTENING_INPUT_STATE = {
+  ...IDLE_INPUT_STATE,
+  phase: 'listening',
+  levelRating: 'quiet',
 } satisfies Partial<ReceiverState>;
 
 export const INITIAL_RECEIVER_STATE: ReceiverState = {

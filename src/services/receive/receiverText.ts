@@ -1,10 +1,10 @@
 /** The receiver's states in the user's words, shared by the screen, the progress bar and the screen reader. */
 import { APP_NAME } from '@/constants/app';
+import { STORAGE_ERROR_TITLE } from '@/text/messages';
 
 import type { ReceiverPhase, ReceiverState, StopReason } from './receiverState';
 
 export const UNKNOWN_VIS_TITLE = 'Unknown VIS';
-export const STORAGE_ERROR_TITLE = 'Not enough storage';
 
 export const PHASE_TITLES: Record<ReceiverPhase, string> = {
   idle: 'Idle',
@@ -44,6 +44,7 @@ export const STOP_REASON_TEXTS: Record<StopReason, { summary: string; title: str
 };
 
 export const NOTICE_TEXTS = {
+  decodingFailed: { title: 'Decoding was interrupted', description: 'A picture may have been cut short.' },
   audioLost: { title: STORAGE_ERROR_TITLE, description: 'This picture is kept without its audio.' },
   saveFailed: { title: STORAGE_ERROR_TITLE, description: 'Free up some space, then tap Retry.' },
   discardFailed: { title: 'Couldn’t discard the picture', description: 'You can delete it from History.' },
@@ -58,6 +59,8 @@ export function getResultTitle(isComplete: boolean): string {
 /** Returns what a screen reader says on entering `state`. It changes with the decoder's state, and not with each row. */
 export function getAnnouncement(state: ReceiverState): string | null {
   const { phase, stopReason, mode, result, hasUnknownVis, suggestedMode } = state;
+  // Speech at the start of a playback would be transmitted over its header.
+  if (stopReason === 'playback') return null;
   if (stopReason) return `${STOP_REASON_TEXTS[stopReason].title}. ${STOP_REASON_TEXTS[stopReason].description}`;
   if (result) return `${getResultTitle(result.isComplete)}. ${result.rowCount} of ${result.mode.height} lines`;
   if (suggestedMode) return `${UNKNOWN_VIS_TITLE}. The line timing matches ${suggestedMode.name}`;

@@ -24,6 +24,8 @@ type SessionIdentity = Omit<NewSessionRow, 'linesTotal' | 'width' | 'height'>;
 
 export class SessionJournal {
   readonly events = new Emitter<SessionEvent>();
+  /** The sessions between `openSession` and `settleSession`. A status cannot tell: in a fade it is already `partial`. */
+  private readonly openIds = new Set<string>();
   private readonly queue = new TaskQueue();
 
   constructor(
@@ -41,6 +43,7 @@ export class SessionJournal {
     const { width, height } = getMode(identity.modeId);
     await this.table.openRow({ ...identity, width, height, linesTotal: height });
     this.devices.fileStore.createDirectory(getSessionDirectory(identity.id));
+    this.openIds.add(identity.id);
   }
 
   /** Stores `png` and `changes` atomically. On rejection the row and its previous picture are unchanged. */
@@ -73,7 +76,7 @@ export class SessionJournal {
 
   deleteFinishedSessions(): Promise<void> {
     return this.deleteSessions(async () => {
-      await this.table.markFinishedRowsForDeletion();
+      await this.table.markOtherRowsForDeletion([...this.openIds]);
       return this.table.listPendingIds('delete');
     });
   }
@@ -86,6 +89,7 @@ export class SessionJournal {
 
   /** Completes the row's pending operation. It never rejects. */
   async settleSession(id: string): Promise<void> {
+    this.openIds.delete(id);
     try {
       const row = await this.table.getRow(id);
       if (!row?.pendingOperation) return;

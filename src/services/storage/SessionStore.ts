@@ -13,6 +13,7 @@ import {
 } from './session';
 import { SessionJournal } from './SessionJournal';
 import { SessionTable } from './SessionTable';
+import { createShareCopy } from './shareCopies';
 import type { StorageDevices } from './StorageDevices';
 import { WavDraft } from './WavDraft';
 import { countWavSamples } from './wavFile';
@@ -65,6 +66,11 @@ export class SessionStore {
     return this.devices.fileStore.readFile(path);
   }
 
+  /** Returns the URI under which another app gets the file of `session` at `path`. */
+  async createShareUri(session: Session, path: string): Promise<string> {
+    return this.getUri(await createShareCopy(this.devices.fileStore, session, path));
+  }
+
   beginReception(options: ReceptionOptions): ReceptionWriter {
     return new ReceptionWriter(this.journal, this.devices.fileStore, this.devices.createId(), options);
   }
@@ -109,7 +115,7 @@ export class SessionStore {
     return this.journal.deleteSession(id);
   }
 
-  /** Deletes every session except a picture that is still arriving. */
+  /** Deletes every session except a picture that is still arriving or can still resume. */
   deleteAllSessions(): Promise<void> {
     return this.journal.deleteFinishedSessions();
   }

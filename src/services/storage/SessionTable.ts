@@ -48,9 +48,12 @@ export class SessionTable {
     return this.database.run('DELETE FROM Session WHERE id = ?', [id]);
   }
 
-  /** Marks every row for deletion, except that of a picture which is still arriving. */
-  markFinishedRowsForDeletion(): Promise<void> {
-    return this.database.run(`UPDATE Session SET pendingOperation = 'delete' WHERE status != 'receiving'`);
+  markOtherRowsForDeletion(keptIds: string[]): Promise<void> {
+    const placeholders = keptIds.map(() => '?').join(', ');
+    return this.database.run(
+      `UPDATE Session SET pendingOperation = 'delete' WHERE id NOT IN (${placeholders})`,
+      keptIds,
+    );
   }
 
   async getRow(id: string): Promise<SessionRow | null> {

@@ -25,10 +25,6 @@ export class WavDraft {
     return this.currentPath;
   }
 
-  get uri(): string {
-    return this.fileStore.getUri(this.currentPath);
-  }
-
   append(pcm: Int16Array): void {
     this.fileStore.writeAt(this.currentPath, computeWavByteCount(this.sampleCount), getPcm16Bytes(pcm));
     this.sampleCount += pcm.length;

@@ -5,7 +5,7 @@ import type { Session } from './session';
 const FILE_NAME_PREFIX = 'skyraster';
 
 /** Returns a name such as `skyraster-20270108-093200Z-pd120.png`, with the start time in UTC. */
-export function formatSharedFileName(session: Pick<Session, 'startedAt' | 'modeId'>, extension: string): string {
+function formatSharedFileName(session: Pick<Session, 'startedAt' | 'modeId'>, extension: string): string {
   const timestamp = new Date(session.startedAt)
     .toISOString()
     .replace(/[-:]|\.\d+/g, '')

@@ -13,7 +13,7 @@ export interface NewTransmission extends Pick<Session, 'modeId' | 'sampleRate' |
   /** The reduced photo, as a JPEG. */
   sourcePhoto: Uint8Array;
   framingJson: string;
-  audio: WavDraft | null;
+  audio: WavDraft;
 }
 
 /** Stores `transmission` as session `id`. On rejection nothing is stored, and its audio is still a draft. */
@@ -26,7 +26,7 @@ export async function writeTransmission(
   const { modeId, sampleRate, durationMs, sourceAssetId, framingJson, audio } = transmission;
   const mode = getMode(modeId);
   const sourcePath = getSourcePath(id);
-  const previousAudioPath = audio?.path;
+  const draftPath = audio.path;
   try {
     await journal.openSession({
       id,
@@ -38,17 +38,17 @@ export async function writeTransmission(
       sampleRate,
     });
     fileStore.createFile(sourcePath, transmission.sourcePhoto);
-    audio?.moveTo(getAudioPath(id));
+    audio.moveTo(getAudioPath(id));
     await journal.commitPicture(id, 1, encodePng(transmission.pixels, mode), {
       durationMs,
       linesDecoded: mode.height,
-      audioPath: audio?.path ?? null,
+      audioPath: audio.path,
       sourcePath,
       sourceAssetId,
       framingJson,
     });
   } catch (error) {
-    if (previousAudioPath) audio.moveTo(previousAudioPath);
+    audio.moveTo(draftPath);
     throw error;
   } finally {
     await journal.settleSession(id);

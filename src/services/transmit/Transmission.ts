@@ -58,7 +58,8 @@ export class Transmission {
     this.wav?.discard();
   }
 
-  private createSession(): Promise<Session> {
+  private async createSession(): Promise<Session> {
+    if (this.wav === null) throw new Error('ensureSession was called before generateAudio');
     return this.sessionStore.createTransmission({
       modeId: this.mode.id,
       pixels: this.pixels,

@@ -2,6 +2,7 @@ import { FakePhotoPicker } from '../../../test/fakes/FakePhotoPicker';
 import { loadTestCallsignFont } from '../../../test/loadTestCallsignFont';
 import { createPng } from '../../../test/transmit/createPng';
 import { createTestPlayback } from '../../../test/transmit/createTestPlayback';
+import * as frameRenderer from '../imaging/renderFrame';
 import { TransmitController } from './TransmitController';
 
 async function createDraft() {
@@ -44,6 +45,17 @@ it('writes one file for two simultaneous requests to generate', async () => {
   await Promise.all([transmitter.generateAudio(), transmitter.generateAudio(), jest.runAllTimersAsync()]);
 
   expect(fileStore.listFiles()).toHaveLength(1);
+});
+
+it('reports a frame that cannot be rendered', async () => {
+  const { transmitter, onFailure } = await createDraft();
+  jest.spyOn(frameRenderer, 'renderFrame').mockImplementationOnce(() => {
+    throw new Error('Cannot allocate a surface');
+  });
+
+  await transmitter.generateAudio();
+
+  expect(onFailure.mock.calls).toEqual([['renderFailed']]);
 });
 
 it('deletes the audio on an edit', async () => {

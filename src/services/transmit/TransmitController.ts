@@ -95,16 +95,16 @@ export class TransmitController {
   }
 
   async generateAudio(): Promise<void> {
-    const { haptics, sessionStore, settingsStore, onFailure } = this.dependencies;
-    const { photo, placement, overlay, modeId } = this.getState();
+    const { haptics, onFailure } = this.dependencies;
+    const { photo } = this.getState();
     if (photo === null || this.getState().transmission !== null) return;
 
-    const mode = getMode(modeId);
-    const framing = {
-      ...resolvePlacement(placement, { photoSize: getImageSize(photo.image), frameSize: mode }),
-      ...overlay,
-    };
-    const transmission = new Transmission(sessionStore, photo, framing, mode, settingsStore.getSettings().sampleRate);
+    let transmission: Transmission;
+    try {
+      transmission = this.renderDraft(photo);
+    } catch {
+      return onFailure('renderFailed');
+    }
     this.store.updateState({ transmission, generationProgress: 0 });
     try {
       await transmission.generateAudio((generationProgress) => this.store.updateState({ generationProgress }));
@@ -136,6 +136,15 @@ export class TransmitController {
     this.store.updateState(EMPTY_OUTPUT);
     if (playback.isPlaying(sessionId)) playback.stop();
     transmission?.discard();
+  }
+
+  private renderDraft(photo: LoadedPhoto): Transmission {
+    const { sessionStore, settingsStore } = this.dependencies;
+    const { placement, overlay, modeId } = this.getState();
+    const mode = getMode(modeId);
+    const layout = { photoSize: getImageSize(photo.image), frameSize: mode };
+    const framing = { ...resolvePlacement(placement, layout), ...overlay };
+    return new Transmission(sessionStore, photo, framing, mode, settingsStore.getSettings().sampleRate);
   }
 
   /** A new sample rate invalidates the audio too, but does not cut off a picture that is being sent. */

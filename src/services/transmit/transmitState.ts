@@ -26,4 +26,4 @@ export interface TransmitState extends Draft, Output {
 
 export const EMPTY_OUTPUT: Output = { transmission: null, generationProgress: null, sessionId: null };
 
-export type TransmitFailure = 'unreadablePhoto' | 'unreadableSession' | 'storageFull';
+export type TransmitFailure = 'unreadablePhoto' | 'unreadableSession' | 'renderFailed' | 'storageFull';

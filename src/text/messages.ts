@@ -1,0 +1,2 @@
+/** Reports any failed write. */
+export const STORAGE_ERROR_TITLE = 'Not enough storage';
