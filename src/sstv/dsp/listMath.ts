@@ -15,6 +15,10 @@ export function computeMedian(values: readonly number[]): number {
   return values.length === 0 ? 0 : new Float64Array(values).sort()[values.length >> 1];
 }
 
+export function computeLowerMedian(values: readonly number[]): number {
+  return values.length === 0 ? 0 : new Float64Array(values).sort()[(values.length - 1) >> 1];
+}
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

@@ -73,14 +73,14 @@ export class PictureRenderer {
   /** Does one step's share of the outstanding work. Returns whether pixels changed. */
   renderPending(): boolean {
     const previewCost = this.previewLines(STEP_BUDGET);
-    this.refiner?.runJobs(STEP_BUDGET - previewCost, false);
+    this.refiner?.runStep(STEP_BUDGET - previewCost);
     return this.canvas.paint(REPAINTED_ROW_COUNT);
   }
 
-  /** Does all outstanding work. Samples that the baseband does not hold yet read as zero. */
+  /** Draws all new lines and a bounded count of redraws. Samples that the baseband does not hold yet read as zero. */
   finish(): void {
     this.previewLines(Infinity);
-    this.refiner?.runJobs(Infinity, true);
+    this.refiner?.finish();
     this.canvas.paint(Infinity);
   }
 

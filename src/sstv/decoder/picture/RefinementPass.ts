@@ -14,7 +14,7 @@ import type { Canvas } from './painting/Canvas';
 import { listPlaneFormats } from './scanLayout';
 
 /** Measured in Hermes. */
-const BAND_COST_PER_COLUMN = 7;
+const BAND_COST_PER_COLUMN = 9;
 /** A band is finished once the band above it, the band itself and the band below it have gone into the denoiser. */
 const BANDS_PER_OUTPUT = 3;
 

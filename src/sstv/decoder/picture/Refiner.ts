@@ -4,6 +4,7 @@
  */
 import type { SampleSource } from '../../dsp/ComplexRingBuffer';
 import { BASEBAND_RATE, SAMPLES_PER_MS } from '../baseband';
+import type { LineEstimate } from '../lineEstimate';
 import { BLOCK_SIZE } from './conditioning/block';
 import { SignalConditioner } from './conditioning/SignalConditioner';
 import type { LineTable } from './LineTable';
@@ -13,7 +14,11 @@ import { getLineEndIndex } from './scanLayout';
 
 /** In the cost units of `RefinementPass`; measured in Hermes. */
 const BLOCK_COST = 2 * BLOCK_SIZE;
-/** Conditioning starts this long before the first line, so that the stages adapt to the header first. */
+/** The mean work of redraws per step. It leaves a slow phone time for its screen while a whole picture is redrawn. */
+const REDRAW_STEP_BUDGET = 2000;
+/** Redraws beyond this are given up when the picture is stopped, because the user would wait seconds for them. */
+const FINAL_REDRAW_BUDGET = 40 * REDRAW_STEP_BUDGET;
+/** Conditioning starts this long before a line with signal, so that the stages have settled by then. */
 const LEAD_SAMPLE_COUNT = 3 * BLOCK_SIZE;
 /** The time that the equaliser needs to learn a room. */
 const TRAINING_SAMPLE_COUNT = 5 * BASEBAND_RATE;
@@ -29,6 +34,7 @@ export class Refiner {
   private readonly pictureStartIndex: number;
   private firstPass: RefinementPass;
   private redrawPass: RefinementPass;
+  private redrawCredit = 0;
   private isTraining = true;
 
   /** `table` must hold the first line. */
@@ -61,15 +67,27 @@ export class Refiner {
     this.firstPass.invalidateBands(this.table.lines.length);
   }
 
-  /** Runs jobs until their cost reaches `budget` or none is ready. After `hasInputEnded`, no job waits for input. */
-  runJobs(budget: number, hasInputEnded: boolean): void {
+  /** Runs jobs until their cost reaches `budget` or none is ready. */
+  runStep(budget: number): void {
+    // Credit is kept over the two or three steps that a new line occupies.
+    this.redrawCredit = Math.min(this.redrawCredit, 2 * REDRAW_STEP_BUDGET) + REDRAW_STEP_BUDGET;
+    this.runJobs(budget, false);
+  }
+
+  /** Refines every new line without waiting for further input. */
+  finish(): void {
+    this.redrawCredit = FINAL_REDRAW_BUDGET;
+    this.runJobs(Infinity, true);
+  }
+
+  private runJobs(budget: number, hasInputEnded: boolean): void {
     let totalCost = 0;
     while (totalCost < budget && this.hasPendingWork) {
       const isLineExpected = !hasInputEnded && this.isLineExpected();
       const cost =
         this.advancePass(this.firstPass, isLineExpected) ??
         this.conditionBlock(hasInputEnded) ??
-        this.advancePass(this.redrawPass, isLineExpected);
+        this.advanceRedraw(isLineExpected);
       if (cost === null) return;
       totalCost += cost;
     }
@@ -95,19 +113,25 @@ export class Refiner {
 
     // The reference carrier needs the next scan of every plane.
     const lastNeededLine = nextLine + mode.lineLayouts.length;
-    const isConditioned = this.table.getEndIndex(lastNeededLine) + LINE_MARGIN <= this.conditioner.endIndex;
+    const neededEndIndex = Math.min(this.table.getEndIndex(lastNeededLine), this.table.getEndIndex());
+    const isConditioned = neededEndIndex + LINE_MARGIN <= this.conditioner.endIndex;
     return lastNeededLine < awaitedLine && isConditioned ? pass.demodulateNextLine() : null;
+  }
+
+  private advanceRedraw(isLineExpected: boolean): number | null {
+    const cost = this.redrawCredit > 0 ? this.advancePass(this.redrawPass, isLineExpected) : null;
+    this.redrawCredit -= cost ?? 0;
+    return cost;
   }
 
   private conditionBlock(hasInputEnded: boolean): number | null {
     const { conditioner, table } = this;
     const { endIndex } = conditioner;
     if (endIndex >= table.getEndIndex() + LINE_MARGIN || !(conditioner.hasInputBlock || hasInputEnded)) return null;
-    const line = table.lines.find(
-      (estimate) => estimate.hasSignal && getLineEndIndex(table.mode, estimate) + LINE_MARGIN > endIndex,
-    );
-    const leadCount = line === table.lines[0] ? LEAD_SAMPLE_COUNT : BLOCK_SIZE;
-    if (!line || line.startIndex - leadCount >= endIndex + BLOCK_SIZE) {
+    const isUnfinished = (line: LineEstimate) =>
+      line.hasSignal && getLineEndIndex(table.mode, line) + LINE_MARGIN > endIndex;
+    const line = table.lines.find(isUnfinished) ?? table.lines[table.lines.length - 1];
+    if (endIndex + BLOCK_SIZE <= line.startIndex - LEAD_SAMPLE_COUNT) {
       conditioner.skipBlock();
       return 0;
     }

@@ -10,7 +10,7 @@ import {
   type ComplexSignal,
 } from '../../../dsp/complexSignal';
 import { Fft } from '../../../dsp/Fft';
-import { clamp, computeMean, computeMedian, createRange } from '../../../dsp/listMath';
+import { clamp, computeLowerMedian, computeMean, computeMedian, createRange } from '../../../dsp/listMath';
 import { createHannWindow } from '../../../dsp/windows';
 import { BASEBAND_RATE } from '../../baseband';
 import { measureEnvelope, MIN_POWER } from '../envelope';
@@ -111,9 +111,8 @@ export class CarrierCanceller {
   }
 }
 
-/** Returns the mean of the lower and the upper median. */
 function computeCentralMean(values: number[]): number {
-  return (computeMedian(values) - computeMedian(values.map((value) => -value))) / 2;
+  return (computeMedian(values) + computeLowerMedian(values)) / 2;
 }
 
 function subtractTone(input: ComplexSignal, phasor: Point, radiansPerSample: number, output: ComplexSignal): void {

@@ -14,6 +14,8 @@ export class SignalConditioner implements SampleSource {
   private readonly equalizer = new EchoEqualizer();
   private readonly block = createComplexSignal(BLOCK_SIZE);
   private readonly output: ComplexRingBuffer;
+  /** False when the filters have not seen the previous block, so that their next output starts with other samples. */
+  private hasContinuousHistory = false;
 
   /** The output starts at `startIndex` of `baseband`, has the same indices, and holds `capacity` samples. */
   constructor(
@@ -48,7 +50,9 @@ export class SignalConditioner implements SampleSource {
     this.canceller.processBlock(block);
     this.filter.processBlock(block, offsetHz, this.equalizer.envelopeVariance);
     this.equalizer.processBlock(block);
-    this.output.append(block.real, block.imag, BLOCK_SIZE);
+    if (this.hasContinuousHistory) this.output.append(block.real, block.imag, BLOCK_SIZE);
+    else this.skipBlock();
+    this.hasContinuousHistory = true;
   }
 
   /** Discards the output from `index` on. The stages keep what they have learnt. */
@@ -56,10 +60,11 @@ export class SignalConditioner implements SampleSource {
     this.output.endIndex = index - this.startIndex;
   }
 
-  /** Passes a block through unchanged, so that the stages keep during a fade what they have learnt. */
+  /** Passes a block through unchanged, so that a resumed picture need not catch up on its fade. */
   skipBlock(): void {
     const { real, imag } = this.block;
     this.baseband.read(this.endIndex, BLOCK_SIZE, real, imag);
     this.output.append(real, imag, BLOCK_SIZE);
+    this.hasContinuousHistory = false;
   }
 }
