@@ -88,6 +88,7 @@ export class Downconverter {
   }
 
   private convertQueuedSamples(): void {
+    const stepSampleCount = STEP_SAMPLE_COUNT;
     const { queue, kernels, tapCount, stepReal, stepImag } = this;
     const { samples, length } = queue;
     const { round } = Math;
@@ -110,12 +111,12 @@ export class Downconverter {
         real += sample * realTaps[index];
         imag += sample * imagTaps[index];
       }
-      const stepIndex = this.outputCount++ % STEP_SAMPLE_COUNT;
+      const stepIndex = this.outputCount++ % stepSampleCount;
       const cosine = MIXER_COSINES[stepIndex];
       const sine = MIXER_SINES[stepIndex];
       stepReal[stepIndex] = real * cosine - imag * sine;
       stepImag[stepIndex] = real * sine + imag * cosine;
-      if (stepIndex === STEP_SAMPLE_COUNT - 1) {
+      if (stepIndex === stepSampleCount - 1) {
         this.onStep(stepReal, stepImag);
       }
     }

@@ -10,6 +10,7 @@ const FILTER_DELAY = 1.5;
 
 /** Writes the levels of `scan` to `levels`. */
 export function previewScan(baseband: SampleSource, scan: Scan, levels: Float32Array): void {
+  const levelsPerRadian = LEVELS_PER_RADIAN;
   const { atan2 } = Math;
   const firstIndex = Math.round(scan.startIndex) - MARGIN;
   const { real, imag } = createComplexSignal(Math.ceil(scan.length) + 2 * MARGIN);
@@ -28,7 +29,7 @@ export function previewScan(baseband: SampleSource, scan: Scan, levels: Float32A
     const y = imag[index];
     const nextX = real[index + 1];
     const nextY = imag[index + 1];
-    levels[column] = centerLevel + LEVELS_PER_RADIAN * atan2(nextY * x - nextX * y, nextX * x + nextY * y);
+    levels[column] = centerLevel + levelsPerRadian * atan2(nextY * x - nextX * y, nextX * x + nextY * y);
   }
   repairScanEnds(levels, scan);
 }

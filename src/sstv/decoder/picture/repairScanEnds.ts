@@ -1,5 +1,4 @@
 /** The ends of a scan are mixed with the tones before and after it, which would show as a coloured fringe. */
-import { computeMean } from '../../dsp/listMath';
 import { SAMPLES_PER_MS } from '../baseband';
 import type { Scan } from './scanLayout';
 
@@ -9,12 +8,19 @@ const END_GUARD = 0.3 * SAMPLES_PER_MS;
 /** Chroma shows even the ringing beside a step, and has little detail to lose. */
 const CHROMA_GUARD_FACTOR = 3;
 
-/** Replaces the guarded pixels at each end of `values` with the mean of equally many pixels next to them. */
 export function repairScanEnds(values: Float32Array, scan: Pick<Scan, 'length' | 'isChroma'>): void {
-  const width = values.length;
-  const pixelsPerGuardSample = ((scan.isChroma ? CHROMA_GUARD_FACTOR : 1) * width) / scan.length;
-  const startCount = Math.round(START_GUARD * pixelsPerGuardSample);
-  const endCount = Math.round(END_GUARD * pixelsPerGuardSample);
-  values.fill(computeMean(Array.from(values.subarray(startCount, 2 * startCount))), 0, startCount);
-  values.fill(computeMean(Array.from(values.subarray(width - 2 * endCount, width - endCount))), width - endCount);
+  const pixelsPerGuardSample = ((scan.isChroma ? CHROMA_GUARD_FACTOR : 1) * values.length) / scan.length;
+  repairEnd(values, 0, 1, Math.round(START_GUARD * pixelsPerGuardSample));
+  repairEnd(values, values.length - 1, -1, Math.round(END_GUARD * pixelsPerGuardSample));
+}
+
+/** Replaces `count` pixels from `edgeColumn` inwards with the mean of the next `count`, which are blended into it. */
+function repairEnd(values: Float32Array, edgeColumn: number, direction: number, count: number): void {
+  let mean = 0;
+  for (let distance = count; distance < 2 * count; distance++)
+    mean += values[edgeColumn + direction * distance] / count;
+  for (let distance = 0; distance < 2 * count; distance++) {
+    const column = edgeColumn + direction * distance;
+    values[column] = mean + Math.max(0, distance / count - 1) * (values[column] - mean);
+  }
 }

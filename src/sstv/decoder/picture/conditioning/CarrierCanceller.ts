@@ -62,10 +62,11 @@ export class CarrierCanceller {
 
   /** The signal times its beat with the carrier is a tone at the carrier's frequency, whatever the picture shows. */
   private transformBeats({ real, imag }: ComplexSignal, meanPower: number): void {
+    const blockSize = BLOCK_SIZE;
     const { window } = this;
     const { real: beatReal, imag: beatImag } = this.scratch;
     const powerScale = 1 / (meanPower + MIN_POWER);
-    for (let index = 0; index < BLOCK_SIZE; index++) {
+    for (let index = 0; index < blockSize; index++) {
       const x = real[index];
       const y = imag[index];
       const weight = window[index] * ((x * x + y * y) * powerScale - MEAN_POWER_WEIGHT);
@@ -77,23 +78,25 @@ export class CarrierCanceller {
 
   /** Adds the latest spectrum to the average, and returns the fractional bin of the average's peak. */
   private findPeakBin(): number {
+    const blockSize = BLOCK_SIZE;
+    const minPower = MIN_POWER;
     const { logSpectrum } = this;
     const { real, imag } = this.scratch;
     const { log } = Math;
     let peakBin = 0;
     let peak = -Infinity;
-    for (let bin = 0; bin < BLOCK_SIZE; bin++) {
+    for (let bin = 0; bin < blockSize; bin++) {
       const x = real[bin];
       const y = imag[bin];
-      const value = (1 - SPECTRUM_SMOOTHING) * logSpectrum[bin] + SPECTRUM_SMOOTHING * log(x * x + y * y + MIN_POWER);
+      const value = (1 - SPECTRUM_SMOOTHING) * logSpectrum[bin] + SPECTRUM_SMOOTHING * log(x * x + y * y + minPower);
       logSpectrum[bin] = value;
-      if (value > peak && (bin < MAX_BIN || bin > BLOCK_SIZE - MAX_BIN)) {
+      if (value > peak && (bin < MAX_BIN || bin > blockSize - MAX_BIN)) {
         peak = value;
         peakBin = bin;
       }
     }
-    const left = logSpectrum[(peakBin + BLOCK_SIZE - 1) % BLOCK_SIZE];
-    const right = logSpectrum[(peakBin + 1) % BLOCK_SIZE];
+    const left = logSpectrum[(peakBin + blockSize - 1) % blockSize];
+    const right = logSpectrum[(peakBin + 1) % blockSize];
     const curvature = 2 * logSpectrum[peakBin] - left - right;
     return curvature > 0 ? peakBin + clamp((right - left) / (2 * curvature), -0.5, 0.5) : peakBin;
   }
@@ -116,11 +119,12 @@ function computeCentralMean(values: number[]): number {
 }
 
 function subtractTone(input: ComplexSignal, phasor: Point, radiansPerSample: number, output: ComplexSignal): void {
+  const blockSize = BLOCK_SIZE;
   const { real, imag } = output;
   real.fill(-phasor.x);
   imag.fill(-phasor.y);
   shiftFrequency(output, radiansPerSample, output);
-  for (let index = 0; index < BLOCK_SIZE; index++) {
+  for (let index = 0; index < blockSize; index++) {
     real[index] += input.real[index];
     imag[index] += input.imag[index];
   }

@@ -20,12 +20,12 @@ const DESIGN_BIN_COUNT = 32;
 const TAP_WINDOW = createSineWindow(2 * CHANNEL_FILTER_DELAY + 3).subarray(CHANNEL_FILTER_DELAY + 1);
 
 /** The distance from the centre to each −6 dB edge. The narrowest band still passes the sync tone unchanged. */
-const MIN_HALF_WIDTH_HZ = 1300;
+const MIN_HALF_WIDTH_HZ = 1250;
 const TRANSITION_HZ = 300;
-/** The band is narrowest at this relative envelope variance (13 dB SNR) and above. */
-const NOISY_VARIANCE = 0.03;
+/** The band is narrowest at this relative envelope variance (15 dB SNR) and above. */
+const NOISY_VARIANCE = 0.016;
 /** Opens the band fully before the variance is down to that of a clean signal. */
-const WIDENING_HZ_PER_DB = 65;
+const WIDENING_HZ_PER_DB = 70;
 /** Per block. */
 const WIDTH_SMOOTHING = 0.1;
 const TILT_SMOOTHING = 0.025;
@@ -77,11 +77,12 @@ export class ChannelFilter {
 
   /** The response is real, so the tap at −lag is the conjugate of the tap at +lag. */
   private applyTaps({ real: outputReal, imag: outputImag }: ComplexSignal): void {
+    const blockSize = BLOCK_SIZE;
     const { real, imag } = this.history;
     const { real: realTaps, imag: imagTaps } = this.taps;
     const delay = CHANNEL_FILTER_DELAY;
     const centerTap = realTaps[0];
-    for (let index = 0, center = delay; index < BLOCK_SIZE; index++, center++) {
+    for (let index = 0, center = delay; index < blockSize; index++, center++) {
       let realSum = centerTap * real[center];
       let imagSum = centerTap * imag[center];
       for (let lag = 1; lag <= delay; lag++) {

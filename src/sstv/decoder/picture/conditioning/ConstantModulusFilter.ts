@@ -77,6 +77,7 @@ export class ConstantModulusFilter {
 
   /** The error is what must be added to each output sample to give it the mean magnitude of its segment. */
   private transformError({ means, relativeVariances }: Envelope): void {
+    const minPower = MIN_POWER;
     const maxVariance = MAX_VARIANCE_RATIO * computeMedian(relativeVariances);
     [this.error, this.previousError] = [this.previousError, this.error];
     const { real, imag } = this.output;
@@ -89,7 +90,7 @@ export class ConstantModulusFilter {
       for (let index = segment * SEGMENT_SIZE, end = index + SEGMENT_SIZE; index < end; index++) {
         const x = real[index];
         const y = imag[index];
-        const gain = weight * (mean / sqrt(x * x + y * y + MIN_POWER) - 1);
+        const gain = weight * (mean / sqrt(x * x + y * y + minPower) - 1);
         errorReal[ECHO_TAP_COUNT + index] = gain * x;
         errorImag[ECHO_TAP_COUNT + index] = gain * y;
       }

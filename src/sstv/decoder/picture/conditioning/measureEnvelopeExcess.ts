@@ -15,13 +15,14 @@ export function measureEnvelopeExcess(signal: ComplexSignal): number {
 }
 
 function measureSegment({ real, imag }: ComplexSignal, start: number): number {
+  const segmentSize = SEGMENT_SIZE;
   const { sqrt } = Math;
   let power = MIN_POWER;
   let rotationMagnitude = 0;
   let rotationX = 0;
   let rotationY = 0;
   // Adjacent samples are strongly correlated, so every second one is enough.
-  for (let earlier = start, later = start + LAG; later < start + SEGMENT_SIZE; earlier += 2, later += 2) {
+  for (let earlier = start, later = start + LAG; later < start + segmentSize; earlier += 2, later += 2) {
     const earlierX = real[earlier];
     const earlierY = imag[earlier];
     const laterX = real[later];

@@ -28,16 +28,18 @@ export class RowTransform {
 
   /** Writes the spectra of `row` and the power spectra of its noise, as row `rowIndex` of the strip. */
   analyzeRow(row: NoisyRow, rowIndex: number, strip: ComplexSignal, noisePowers: Float32Array): void {
+    const blockWidth = BLOCK_WIDTH;
+    const blockHeight = BLOCK_HEIGHT;
     const { real, imag } = this.frames;
     const { real: stripReal, imag: stripImag } = strip;
     padByReflection(row.levels, this.padded.real);
     padByReflection(row.noise, this.padded.imag);
     this.transform.analyze(this.padded, this.frames);
     let target = rowIndex;
-    for (let start = 0; start < real.length; start += BLOCK_WIDTH) {
-      const clickPower = BLOCK_WIDTH * CLICK_VARIANCE * sampleErrorPower(row.errorPowers, start / 2) ** CLICK_EXPONENT;
-      for (let bin = 0; bin <= HALF_WIDTH; bin++, target += BLOCK_HEIGHT) {
-        const mirror = bin === 0 ? start : start + BLOCK_WIDTH - bin;
+    for (let start = 0; start < real.length; start += blockWidth) {
+      const clickPower = blockWidth * CLICK_VARIANCE * sampleErrorPower(row.errorPowers, start / 2) ** CLICK_EXPONENT;
+      for (let bin = 0; bin <= HALF_WIDTH; bin++, target += blockHeight) {
+        const mirror = bin === 0 ? start : start + blockWidth - bin;
         const x = real[start + bin];
         const y = imag[start + bin];
         const levelX = (x + real[mirror]) / 2;
@@ -51,12 +53,14 @@ export class RowTransform {
 
   /** Converts rows `rowIndex` and `rowIndex + 1` of the strip to levels. */
   synthesizeRowPair(strip: ComplexSignal, rowIndex: number, upperRow: Float32Array, lowerRow: Float32Array): void {
+    const blockWidth = BLOCK_WIDTH;
+    const blockHeight = BLOCK_HEIGHT;
     const { real, imag } = this.frames;
     const { real: stripReal, imag: stripImag } = strip;
     let source = rowIndex;
-    for (let start = 0; start < real.length; start += BLOCK_WIDTH) {
-      for (let bin = 0; bin <= HALF_WIDTH; bin++, source += BLOCK_HEIGHT) {
-        const mirror = bin === 0 ? start : start + BLOCK_WIDTH - bin;
+    for (let start = 0; start < real.length; start += blockWidth) {
+      for (let bin = 0; bin <= HALF_WIDTH; bin++, source += blockHeight) {
+        const mirror = bin === 0 ? start : start + blockWidth - bin;
         const upperX = stripReal[source];
         const upperY = stripImag[source];
         const lowerX = stripReal[source + 1];

@@ -55,6 +55,8 @@ export class StripTransform {
   }
 
   analyzeStrip(): BlockSpectra {
+    const horizontalBinCount = HORIZONTAL_BIN_COUNT;
+    const blockHeight = BLOCK_HEIGHT;
     const { inputNoisePowers, blockMeans } = this;
     const { real: inputReal, imag: inputImag } = this.input;
     const { real, imag, noisePowers } = this.spectra;
@@ -63,17 +65,17 @@ export class StripTransform {
     for (let block = 0; block < blockMeans.length; block++) {
       const mean = this.computeBlockMean(block);
       blockMeans[block] = mean;
-      for (let bin = 0; bin < HORIZONTAL_BIN_COUNT; bin++) {
+      for (let bin = 0; bin < horizontalBinCount; bin++) {
         const meanX = mean * FLAT_SPECTRUM.real[bin];
         const meanY = mean * FLAT_SPECTRUM.imag[bin];
         let noisePower = 0;
-        for (let row = 0; row < BLOCK_HEIGHT; row++, index++) {
+        for (let row = 0; row < blockHeight; row++, index++) {
           const weight = window[row];
           real[index] = weight * (inputReal[index] - meanX);
           imag[index] = weight * (inputImag[index] - meanY);
           noisePower += weight * weight * inputNoisePowers[index];
         }
-        noisePowers[block * HORIZONTAL_BIN_COUNT + bin] = noisePower;
+        noisePowers[block * horizontalBinCount + bin] = noisePower;
       }
     }
     this.verticalFft.forward(real, imag);
@@ -82,6 +84,9 @@ export class StripTransform {
 
   /** Inverts `analyzeStrip`, and adds the strip's upper band to the lower band of the previous strip. */
   synthesizeStrip(): void {
+    const horizontalBinCount = HORIZONTAL_BIN_COUNT;
+    const blockHeight = BLOCK_HEIGHT;
+    const bandHeight = BAND_HEIGHT;
     const { blockMeans } = this;
     const { real, imag } = this.spectra;
     const { real: outputReal, imag: outputImag } = this.output;
@@ -89,18 +94,18 @@ export class StripTransform {
     this.verticalFft.inverseUnscaled(real, imag);
     let start = 0;
     for (let block = 0; block < blockMeans.length; block++) {
-      for (let bin = 0; bin < HORIZONTAL_BIN_COUNT; bin++, start += BLOCK_HEIGHT) {
+      for (let bin = 0; bin < horizontalBinCount; bin++, start += blockHeight) {
         const meanX = blockMeans[block] * FLAT_SPECTRUM.real[bin];
         const meanY = blockMeans[block] * FLAT_SPECTRUM.imag[bin];
-        for (let row = 0; row < BAND_HEIGHT; row++) {
+        for (let row = 0; row < bandHeight; row++) {
           const upper = start + row;
-          const lower = upper + BAND_HEIGHT;
+          const lower = upper + bandHeight;
           const upperWeight = window[row];
-          const lowerWeight = window[row + BAND_HEIGHT];
-          outputReal[upper] = outputReal[lower] + upperWeight * (real[upper] / BLOCK_HEIGHT + upperWeight * meanX);
-          outputImag[upper] = outputImag[lower] + upperWeight * (imag[upper] / BLOCK_HEIGHT + upperWeight * meanY);
-          outputReal[lower] = lowerWeight * (real[lower] / BLOCK_HEIGHT + lowerWeight * meanX);
-          outputImag[lower] = lowerWeight * (imag[lower] / BLOCK_HEIGHT + lowerWeight * meanY);
+          const lowerWeight = window[row + bandHeight];
+          outputReal[upper] = outputReal[lower] + upperWeight * (real[upper] / blockHeight + upperWeight * meanX);
+          outputImag[upper] = outputImag[lower] + upperWeight * (imag[upper] / blockHeight + upperWeight * meanY);
+          outputReal[lower] = lowerWeight * (real[lower] / blockHeight + lowerWeight * meanX);
+          outputImag[lower] = lowerWeight * (imag[lower] / blockHeight + lowerWeight * meanY);
         }
       }
     }

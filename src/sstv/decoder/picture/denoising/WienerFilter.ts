@@ -17,11 +17,11 @@ import {
 const HORIZONTAL_RADIUS = 2;
 const NEIGHBOR_COUNT = 3 * (2 * HORIZONTAL_RADIUS + 1);
 /** The weight of a bin's own power against the mean of its neighbourhood. */
-const CENTER_WEIGHT = 0.35;
+const CENTER_WEIGHT = 0.27;
 /** This multiple of the noise power is subtracted, so that random peaks of noise rarely pass. */
-const OVERSUBTRACTION = 1.35;
+const OVERSUBTRACTION = 1.45;
 /** A typical picture's power at 0.1 cycles per pixel, in squared levels, and the exponent of its fall with frequency. */
-const LUMA_PRIOR = 1000;
+const LUMA_PRIOR = 850;
 const CHROMA_PRIOR = 20;
 const PRIOR_EXPONENT = 3.8;
 /** The prior grows with a block's mean SNR, starting from this multiple in a flat block. */
@@ -87,12 +87,13 @@ export class WienerFilter {
     block: number,
     { noiseGains }: VerticalProfile,
   ): number {
+    const binsPerBlock = BINS_PER_BLOCK;
     const { ratios, verticalSums } = this;
     const height = BLOCK_HEIGHT;
     const padding = HORIZONTAL_RADIUS * height;
-    const blockStart = block * BINS_PER_BLOCK;
+    const blockStart = block * binsPerBlock;
     let ratioSum = 0;
-    for (let start = 0; start < BINS_PER_BLOCK; start += height) {
+    for (let start = 0; start < binsPerBlock; start += height) {
       const noisePower = noisePowers[(blockStart + start) / height] + MIN_NOISE_POWER;
       for (let vertical = 0, index = blockStart + start; vertical < height; vertical++, index++) {
         const x = real[index];
@@ -112,9 +113,9 @@ export class WienerFilter {
     }
     for (let bin = 0; bin < padding; bin++) {
       verticalSums[padding - 1 - bin] = verticalSums[padding - 1 - bin + height];
-      verticalSums[padding + BINS_PER_BLOCK + bin] = verticalSums[padding + BINS_PER_BLOCK + bin - height];
+      verticalSums[padding + binsPerBlock + bin] = verticalSums[padding + binsPerBlock + bin - height];
     }
-    return ratioSum / BINS_PER_BLOCK;
+    return ratioSum / binsPerBlock;
   }
 
   private applyGains(
@@ -123,19 +124,20 @@ export class WienerFilter {
     isLuma: boolean,
     priorScale: number,
   ): void {
+    const binsPerBlock = BINS_PER_BLOCK;
     const { ratios, verticalSums, lumaPowers } = this;
     const { noiseGains, signalGains } = isLuma ? this.lumaProfile : this.chromaProfile;
     const height = BLOCK_HEIGHT;
     const windowSpan = 2 * HORIZONTAL_RADIUS * height;
     const neighborWeight = (1 - CENTER_WEIGHT) / NEIGHBOR_COUNT;
-    const blockStart = block * BINS_PER_BLOCK;
+    const blockStart = block * binsPerBlock;
     for (let vertical = 0; vertical < height; vertical++) {
       const noiseGain = noiseGains[vertical];
       const signalGain = signalGains[vertical];
       let neighborSum = 0;
       for (let bin = vertical; bin < windowSpan; bin += height) neighborSum += verticalSums[bin];
       let noiseIndex = block * HORIZONTAL_BIN_COUNT;
-      for (let bin = vertical; bin < BINS_PER_BLOCK; bin += height, noiseIndex++) {
+      for (let bin = vertical; bin < binsPerBlock; bin += height, noiseIndex++) {
         const index = blockStart + bin;
         neighborSum += verticalSums[bin + windowSpan];
         const excess = CENTER_WEIGHT * ratios[bin] + neighborWeight * neighborSum - OVERSUBTRACTION;

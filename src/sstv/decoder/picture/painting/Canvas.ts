@@ -90,13 +90,14 @@ export class Canvas {
   }
 
   private paintRow(rowIndex: number, matrix: RgbMatrix): void {
+    const bytesPerPixel = BYTES_PER_PIXEL;
     const [[red0, red1, red2, redBias], [green0, green1, green2, greenBias], [blue0, blue1, blue2, blueBias]] = matrix;
     const [plane0, plane1, plane2] = this.planes;
     // This view rounds and clamps on assignment.
     const output = new Uint8ClampedArray(this.pixels.buffer);
     const start = rowIndex * this.width;
     const end = start + this.width;
-    for (let index = start, byte = start * BYTES_PER_PIXEL; index < end; index++, byte += BYTES_PER_PIXEL) {
+    for (let index = start, byte = start * bytesPerPixel; index < end; index++, byte += bytesPerPixel) {
       const level0 = plane0[index];
       const level1 = plane1[index];
       const level2 = plane2[index];
