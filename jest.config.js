@@ -35,6 +35,8 @@ const appConfig = {
 module.exports = {
   // The first test of a file also transforms the routes, which is slow with a cold cache.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
