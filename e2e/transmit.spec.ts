@@ -7,8 +7,7 @@ import { PNG } from 'pngjs';
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
 
-/** A landscape crop of the sample photograph in `dev/assets`, without its captions. */
-const PHOTO_PATH = 'dev/transmit/rocket.jpg';
+const PHOTO_PATH = 'dev/assets/rocket.jpg';
 
 async function openPhotoPicker(page: Page, app: AppDriver): Promise<FileChooser> {
   const fileChooser = page.waitForEvent('filechooser');

@@ -16,7 +16,7 @@ interface Audio {
   sampleRate: number;
 }
 
-/** Returns the mean of the file's channels. */
+/** Returns the mean of the file's channels. `wavefile`, which the tests use, misreads extensible float files. */
 function readWav(inputPath: string): Audio {
   try {
     const { channelData, sampleRate } = decodeWav(readFileSync(inputPath));

@@ -24,6 +24,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
     <script src="/canvaskit.js"></script>
     <script>

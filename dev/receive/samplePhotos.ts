@@ -1,4 +1,4 @@
-import { Skia, type SkSize } from '@shopify/react-native-skia';
+import { fitRects, Skia, type SkSize } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
 import { rasterizeOverBlack, readRgbaPixels } from '@/services/imaging/rasterize';
@@ -16,17 +16,20 @@ const CUBIC_COEFFICIENT = 1 / 3;
 
 export type SamplePhotoName = keyof typeof PHOTO_MODULES;
 
-/** Returns the photograph as opaque RGBA, stretched to `size`. */
+/** Returns the photograph as opaque RGBA, cropped to `size`. */
 export async function loadSamplePixels(name: SamplePhotoName, size: SkSize): Promise<Uint8Array> {
   const { localUri, uri } = await Asset.fromModule(PHOTO_MODULES[name]).downloadAsync();
   const photo = Skia.Image.MakeImageFromEncoded(await Skia.Data.fromURI(localUri ?? uri));
   if (!photo) throw new Error(`Cannot decode the sample photograph ${name}`);
 
-  const sourceRect = Skia.XYWHRect(0, 0, photo.width(), photo.height());
-  const targetRect = Skia.XYWHRect(0, 0, size.width, size.height);
+  const { src, dst } = fitRects(
+    'cover',
+    Skia.XYWHRect(0, 0, photo.width(), photo.height()),
+    Skia.XYWHRect(0, 0, size.width, size.height),
+  );
   return readRgbaPixels(
     rasterizeOverBlack(size, (canvas) =>
-      canvas.drawImageRectCubic(photo, sourceRect, targetRect, CUBIC_COEFFICIENT, CUBIC_COEFFICIENT),
+      canvas.drawImageRectCubic(photo, src, dst, CUBIC_COEFFICIENT, CUBIC_COEFFICIENT),
     ),
   );
 }

@@ -4,12 +4,11 @@ import { ToneSynthesizer } from '@/sstv/encoder/ToneSynthesizer';
 import { getMode, type ModeId } from '@/sstv/modes';
 
 import { CHUNK_DURATION_S } from '../../test/fakes/FakePcmSource';
+import { addNoise, AMPLITUDE } from '../../test/signals/audio';
 import { createStandardHeader } from '../../test/signals/transmissions';
 import type { SamplePhotoName } from './samplePhotos';
 
-const DEFAULT_AMPLITUDE = 0.1;
-const NOISE_BANDWIDTH_HZ = 2500;
-const RADIO_CUTOFF_HZ = 3000;
+const DEFAULT_AMPLITUDE = 0.05;
 
 export interface SampleTransmission {
   modeId: ModeId;
@@ -34,15 +33,15 @@ export function* generateChunks(
 ): Generator<Float32Array> {
   const { delayS, snrDb, fade, amplitude = DEFAULT_AMPLITUDE, clockErrorPpm = 0 } = transmission;
   const transmitterSampleRate = sampleRate * (1 + clockErrorPpm / 1e6);
-  const synthesizer = new ToneSynthesizer(generateTones(transmission, pixels), transmitterSampleRate, amplitude);
-  const addNoise = createNoiseAdder(amplitude ** 2 / 2 / 10 ** (snrDb / 10), sampleRate);
+  const synthesizer = new ToneSynthesizer(generateTones(transmission, pixels), transmitterSampleRate, AMPLITUDE);
+  const gain = amplitude / AMPLITUDE;
+  let seed = 0;
 
   for (let timeS = -delayS, hasEnded = false; !hasEnded; timeS += CHUNK_DURATION_S) {
     const chunk = new Float32Array(Math.round(sampleRate * CHUNK_DURATION_S));
     if (timeS >= 0) hasEnded = synthesizer.read(chunk) < chunk.length;
     if (fade && timeS >= fade.startS && timeS < fade.endS) chunk.fill(0);
-    addNoise(chunk);
-    yield chunk;
+    yield addNoise(chunk, snrDb, { sampleRate, seed: ++seed }).map((sample) => sample * gain);
   }
 }
 
@@ -55,19 +54,4 @@ function* generateTones(
     const { frequenciesHz, durationMs } = headerTones.shift() ?? standardRun;
     yield { frequenciesHz: Array.from(frequenciesHz, (frequencyHz) => frequencyHz + offsetHz), durationMs };
   }
-}
-
-/** Returns a function that adds low-pass filtered noise, with about `power` in 2500 Hz, to consecutive chunks. */
-function createNoiseAdder(power: number, sampleRate: number): (chunk: Float32Array) => void {
-  const { random } = Math;
-  // Uniform noise of this range has a variance of range² / 12, spread evenly up to half the sample rate.
-  const range = Math.sqrt((12 * power * sampleRate) / 2 / NOISE_BANDWIDTH_HZ);
-  const smoothing = 1 - Math.exp((-2 * Math.PI * RADIO_CUTOFF_HZ) / sampleRate);
-  let noise = 0;
-  return (chunk) => {
-    for (let index = 0, count = chunk.length; index < count; index++) {
-      noise += smoothing * ((random() - 0.5) * range - noise);
-      chunk[index] += noise;
-    }
-  };
 }
