@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { APP_NAME } from '@/constants/app';
 import { spacing } from '@/constants/theme';
-import { useSettings } from '@/context/SettingsContext';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useSettings } from '@/hooks/useSettings';
 
 export default function NoticeScreen() {
   const { updateSettings } = useSettings();

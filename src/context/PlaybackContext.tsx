@@ -1,6 +1,7 @@
 import { createContext, useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useSettingsStore } from '@/hooks/useSettings';
 import { PlaybackController } from '@/services/playback/PlaybackController';
 import { isPictureArriving } from '@/services/receive/receiverState';
 import type { Session } from '@/services/storage/session';
@@ -9,7 +10,6 @@ import { useConfirm, type ConfirmOptions } from './ConfirmContext';
 import { useHaptics } from './HapticsContext';
 import { useReceiver } from './ReceiverContext';
 import { useServices } from './ServicesContext';
-import { useSettingsStore } from './SettingsContext';
 import { useSessionStore } from './StorageContext';
 import { createStorageToast } from './storageToast';
 import { useToast, type ToastMessage } from './ToastContext';

@@ -3,11 +3,11 @@ import { AppState } from 'react-native';
 
 import { useReceiverFeedback } from '@/hooks/useReceiverFeedback';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useSettingsStore } from '@/hooks/useSettings';
 import { ReceiveController } from '@/services/receive/ReceiveController';
 import type { ReceiverState } from '@/services/receive/receiverState';
 
 import { useServices } from './ServicesContext';
-import { useSettingsStore } from './SettingsContext';
 import { useSessionStore } from './StorageContext';
 
 const ReceiverContext = createContext<ReceiveController | null>(null);

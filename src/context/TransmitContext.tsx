@@ -1,13 +1,13 @@
 import { createContext, useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useSettingsStore } from '@/hooks/useSettings';
 import { TransmitController } from '@/services/transmit/TransmitController';
 import type { TransmitFailure, TransmitState } from '@/services/transmit/transmitState';
 
 import { useHaptics } from './HapticsContext';
 import { usePlaybackController } from './PlaybackContext';
 import { useServices } from './ServicesContext';
-import { useSettingsStore } from './SettingsContext';
 import { useSessionStore } from './StorageContext';
 import { createStorageToast } from './storageToast';
 import { useToast, type ToastMessage } from './ToastContext';

@@ -20,8 +20,7 @@ export function useInterruptionToast(isEnabled: boolean): void {
       reportedReason = stopReason;
       if (stopReason !== 'background' && stopReason !== 'microphoneLost') return;
       const { title, summary } = STOP_REASON_TEXTS[stopReason];
-      const action = { label: 'Start', onPress: () => void receiver.start() };
-      showToast({ kind: 'info', title, description: summary, action });
+      showToast({ kind: 'info', title, description: summary });
     }
 
     const unsubscribe = receiver.subscribe(reportInterruption);

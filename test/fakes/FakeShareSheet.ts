@@ -2,7 +2,7 @@ import type { SharedMimeType, ShareSheet } from '@/services/device/ShareSheet';
 
 import type { FakeFileStore } from './FakeFileStore';
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: SharedMimeType;
   bytes: Uint8Array;

@@ -10,7 +10,7 @@ import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeSystemSettings } from './FakeSystemSettings';
 import { FakeSystemVolume } from './FakeSystemVolume';
 
-function createDefaultFakes() {
+export function createFakeServices() {
   const storageDevices = createFakeStorageDevices();
   return {
     ...storageDevices,
@@ -25,8 +25,4 @@ function createDefaultFakes() {
   } satisfies Services;
 }
 
-export type FakeServices = ReturnType<typeof createDefaultFakes>;
-
-export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
-  return { ...createDefaultFakes(), ...overrides };
-}
+export type FakeServices = ReturnType<typeof createFakeServices>;

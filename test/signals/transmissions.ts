@@ -1,7 +1,7 @@
 /** Transmissions of the test card, standard and otherwise. */
 import { createRange } from '@/sstv/dsp/listMath';
 import { createHeaderTones, createLineTones, createPreambleTones, type ToneRun } from '@/sstv/encoder/toneSequence';
-import { getMode, type ModeId, sumDurationsMs } from '@/sstv/modes';
+import { getMode, type ModeId } from '@/sstv/modes';
 import { encodeVisBits, VIS_DATA_BIT_COUNT } from '@/sstv/tones';
 
 import { SAMPLE_RATE, synthesizeTones } from './audio';

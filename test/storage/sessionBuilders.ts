@@ -9,7 +9,7 @@ import type { NewTransmission } from '@/services/storage/writeTransmission';
 import { getMode } from '@/sstv/modes';
 
 export const TEST_MODE = getMode('robot36');
-export const TEST_SAMPLE_RATE = 8000;
+const TEST_SAMPLE_RATE = 8000;
 
 export const RECEPTION_OPTIONS: ReceptionOptions = {
   modeId: TEST_MODE.id,

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { colors } from '@/constants/theme';
-import { useSettings } from '@/context/SettingsContext';
+import { useSettings } from '@/hooks/useSettings';
 
 import { AppToast } from './AppToast';
 

@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
 
-import { StorageErrorScreen } from '@/components/session/StorageErrorScreen';
 import { ConfirmProvider } from '@/context/ConfirmContext';
 import { HapticsProvider } from '@/context/HapticsContext';
 import { PlaybackProvider } from '@/context/PlaybackContext';
@@ -8,6 +7,8 @@ import { ReceiverProvider } from '@/context/ReceiverContext';
 import { StorageProvider } from '@/context/StorageContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { TransmitProvider } from '@/context/TransmitContext';
+
+import { StorageErrorScreen } from './StorageErrorScreen';
 
 /** The app-wide state. Each provider may use those above it. */
 export function AppProviders({ children }: PropsWithChildren) {

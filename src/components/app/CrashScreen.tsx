@@ -14,7 +14,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         hasBottomInset
         footer={
           <>
-            <AppText variant="caption" color="textTertiary" isCentered numberOfLines={3} selectable>
+            <AppText variant="caption" color="textTertiary" isCentered isChrome numberOfLines={3} selectable>
               {error.message}
             </AppText>
             <Button label="Try again" icon="refresh" onPress={retry} />

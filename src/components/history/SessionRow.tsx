@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     borderRadius: radius.thumbnail,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  modeName: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  modeName: { flexGrow: 1 },
   statusLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

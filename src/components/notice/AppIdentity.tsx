@@ -18,7 +18,7 @@ export function AppIdentity() {
       <AppText variant="display" role="heading" isChrome>
         {APP_NAME}
       </AppText>
-      <AppText variant="body" color="textTertiary" isCentered style={styles.tagline}>
+      <AppText variant="body" color="textTertiary" isChrome style={styles.tagline}>
         Pictures, sent as sound.
       </AppText>
     </View>

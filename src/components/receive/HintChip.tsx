@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   bottom: { bottom: MARGIN },
   chip: {
     height: HEIGHT,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

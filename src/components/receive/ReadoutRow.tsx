@@ -32,6 +32,6 @@ function Readout({ label, value, unit }: { label: string; value: string; unit: s
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  readout: { flex: 1 },
+  readout: { flex: 1, marginHorizontal: 2 },
   separator: { width: 1, height: 16, backgroundColor: colors.hairline },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ActionTile, ActionTileRow } from '@/components/ui/ActionTile';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, ChromeTextScope } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
@@ -48,11 +48,13 @@ export function ResultSheet({ top, isHidden }: ResultSheetProps) {
       footer={<Button icon="mic" label="Listen again" onPress={listenAgain} />}
     >
       {result && (
-        <View style={{ gap }}>
-          <ResultSummary result={result} />
-          {result.hasSaveFailed ? <SaveError /> : <ResultActions session={result.session} />}
-          <KeepSelector result={result} />
-        </View>
+        <ChromeTextScope>
+          <View style={{ gap }}>
+            <ResultSummary result={result} />
+            {result.hasSaveFailed ? <SaveError /> : <ResultActions session={result.session} />}
+            <KeepSelector result={result} />
+          </View>
+        </ChromeTextScope>
       )}
     </BottomSheet>
   );
@@ -145,10 +147,8 @@ function KeepSelector({ result }: { result: ReceiveResult }) {
   return (
     <View style={styles.keepRow}>
       <View style={styles.keepColumn}>
-        <AppText variant="body" isChrome numberOfLines={2}>
-          {isKept ? keptTitle : 'Will be deleted'}
-        </AppText>
-        <AppText variant="caption" color="textTertiary" isChrome numberOfLines={2}>
+        <AppText variant="body">{isKept ? keptTitle : 'Will be deleted'}</AppText>
+        <AppText variant="caption" color="textTertiary">
           {isKept ? formatDayAndTime(startedAt) : discardDetail}
         </AppText>
       </View>

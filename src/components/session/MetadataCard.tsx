@@ -3,13 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { colors, spacing } from '@/constants/theme';
+import { colors, maxFontScales, spacing } from '@/constants/theme';
 import { FIT_MODE_LABELS, framingSchema } from '@/services/imaging/framing';
 import type { Session } from '@/services/storage/session';
 import { formatDimensions, formatSigned, formatTimer, MISSING_VALUE } from '@/text/format';
 
-/** Above this text size, three values no longer fit side by side. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+/** The longest value, `256 / 256`, and the gap after it, at the default text size. */
+const MIN_FIELD_WIDTH = 84;
 
 function formatFraming(framingJson: string | null): string {
   if (framingJson === null) return MISSING_VALUE;
@@ -40,12 +40,12 @@ function listFields(session: Session): [label: string, value: string][] {
 }
 
 export function MetadataCard({ session }: { session: Session }) {
-  const width = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.33%';
+  const minWidth = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, maxFontScales.content);
   return (
     <Card style={styles.card}>
       <View style={styles.grid}>
         {listFields(session).map(([label, value]) => (
-          <View key={label} accessible aria-label={`${label}: ${value}`} style={[styles.field, { width }]}>
+          <View key={label} accessible aria-label={`${label}: ${value}`} style={[styles.field, { minWidth }]}>
             <AppText variant="caption" color="textTertiary">
               {label}
             </AppText>
@@ -71,7 +71,7 @@ export function MetadataCard({ session }: { session: Session }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, paddingTop: spacing.md, paddingBottom: 10 },
-  field: { gap: 2 },
+  field: { flexBasis: '33%', flexGrow: 1, gap: 2 },
   startTime: {
     flexDirection: 'row',
     flexWrap: 'wrap',

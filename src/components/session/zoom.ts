@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 const MAX_ZOOM_SCALE = 6;
 
 /** A magnification about the viewport's centre, followed by a translation in points. */
@@ -21,15 +23,15 @@ export function translateZoom(zoom: Zoom, deltaX: number, deltaY: number, viewpo
   const limitY = (viewport.height * (zoom.scale - 1)) / 2;
   return {
     scale: zoom.scale,
-    x: Math.min(Math.max(zoom.x + deltaX, -limitX), limitX),
-    y: Math.min(Math.max(zoom.y + deltaY, -limitY), limitY),
+    x: clamp(zoom.x + deltaX, -limitX, limitX),
+    y: clamp(zoom.y + deltaY, -limitY, limitY),
   };
 }
 
 /** Scales by `factor` so that the picture stays fixed at the focal point, which is in viewport coordinates. */
 export function scaleZoom(zoom: Zoom, factor: number, focalX: number, focalY: number, viewport: Viewport): Zoom {
   'worklet';
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_ZOOM_SCALE);
+  const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
   const growth = scale / zoom.scale - 1;
   const deltaX = (zoom.x + viewport.width / 2 - focalX) * growth;
   const deltaY = (zoom.y + viewport.height / 2 - focalY) * growth;

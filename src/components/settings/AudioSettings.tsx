@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { ModePickerSheet } from '@/components/ui/ModePickerSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useSettings } from '@/context/SettingsContext';
+import { useSettings } from '@/hooks/useSettings';
 import { SAMPLE_RATES } from '@/services/storage/settings';
 import { getMode } from '@/sstv/modes';
 import { formatModeSummary } from '@/text/format';

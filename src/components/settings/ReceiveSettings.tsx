@@ -1,6 +1,6 @@
 import { ListGroup } from '@/components/ui/ListGroup';
-import { useSettings } from '@/context/SettingsContext';
 import { usePhotoPermission } from '@/hooks/usePhotoPermission';
+import { useSettings } from '@/hooks/useSettings';
 
 import { SwitchRow } from './SwitchRow';
 

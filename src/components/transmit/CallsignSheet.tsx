@@ -1,7 +1,7 @@
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { useSettings } from '@/context/SettingsContext';
 import { useTransmitState, useTransmitter } from '@/context/TransmitContext';
+import { useSettings } from '@/hooks/useSettings';
 
 import { CallsignForm } from './CallsignForm';
 

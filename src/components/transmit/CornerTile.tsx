@@ -34,7 +34,7 @@ export function CornerTile({ position, isSelected, onPress }: CornerTileProps) {
       <View style={[styles.diagram, diagramStyle]}>
         <View style={[styles.marker, isSelected && styles.selectedMarker]} />
       </View>
-      <AppText variant="captionSmall" color={color} isChrome adjustsFontSizeToFit>
+      <AppText variant="captionSmall" color={color} isChrome isCentered numberOfLines={2}>
         {POSITION_LABELS[position]}
       </AppText>
     </PressableScale>
@@ -44,10 +44,9 @@ export function CornerTile({ position, isSelected, onPress }: CornerTileProps) {
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    height: 72,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
+    paddingVertical: 10,
     borderWidth: 1.5,
     borderColor: colors.surfaceRaised,
     borderRadius: radius.control,

@@ -34,7 +34,7 @@ export function OutputActions({ isGenerating }: { isGenerating: boolean }) {
             icon="document-outline"
             variant="neutral"
             onPress={() => runAction(exportWav)}
-            style={styles.button}
+            style={styles.exportButton}
           />
           {isPlaying ? (
             <Button label="Stop" icon="stop" variant="neutral" onPress={stop} style={styles.button} />
@@ -50,5 +50,7 @@ export function OutputActions({ isGenerating }: { isGenerating: boolean }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   inert: { pointerEvents: 'box-only' },
-  button: { flexBasis: '50%', flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.md },
+  // Half of the row, or more when large text needs it.
+  exportButton: { minWidth: '49%', paddingHorizontal: spacing.md },
 });

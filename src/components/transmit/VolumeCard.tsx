@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Slider } from '@/components/ui/Slider';
 import { spacing } from '@/constants/theme';
 import { usePlaybackController } from '@/context/PlaybackContext';
-import { useSettings } from '@/context/SettingsContext';
+import { useSettings } from '@/hooks/useSettings';
 
 /** Also the lowest volume, so that a remembered setting is never silent. */
 const STEP_PERCENT = 5;

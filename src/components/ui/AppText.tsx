@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fontFamilies, maxFontScales, typography, type ColorName, type TextVariant } from '@/constants/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant: TextVariant;
   color?: ColorName;
   /** Semibold in the system font, bold in the monospaced one. */
@@ -18,6 +18,13 @@ const ParentTextContext = createContext<{ maxFontScale: number; isMono: boolean;
   isMono: false,
   canShrink: false,
 });
+
+const CHROME_TEXT = { maxFontScale: maxFontScales.chrome, isMono: false, canShrink: false };
+
+/** Gives all text in `children` the size limit of `isChrome`, and lets it wrap. */
+export function ChromeTextScope({ children }: { children: ReactNode }) {
+  return <ParentTextContext value={CHROME_TEXT}>{children}</ParentTextContext>;
+}
 
 export function AppText({
   variant,

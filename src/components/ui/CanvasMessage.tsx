@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing, type ColorName } from '@/constants/theme';
+import { colors, radius, spacing } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { AppMark } from './AppMark';
@@ -9,31 +9,23 @@ import { Button } from './Button';
 import { FadeView } from './FadeView';
 import { Icon, type IconName } from './Icon';
 
-export interface CanvasMessageProps {
+interface CanvasMessageProps {
   title: string;
   description?: string;
   /** Shown in a circle, in place of the app's mark. */
   icon?: IconName;
-  iconColor?: ColorName;
   isMarkActive?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** An empty, waiting or error state, centred in its parent. */
-export function CanvasMessage({
-  title,
-  description,
-  icon,
-  iconColor = 'warning',
-  isMarkActive,
-  action,
-}: CanvasMessageProps) {
+export function CanvasMessage({ title, description, icon, isMarkActive, action }: CanvasMessageProps) {
   const gap = useIsCompact() ? spacing.md : spacing.lg;
   return (
     <FadeView key={title} style={[styles.message, { gap }]}>
       {icon ? (
         <View style={styles.iconCircle}>
-          <Icon name={icon} size={28} color={iconColor} />
+          <Icon name={icon} size={28} color="warning" />
         </View>
       ) : (
         <AppMark isActive={isMarkActive} />

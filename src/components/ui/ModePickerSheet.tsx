@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '@/constants/theme';
 import { MODES, type ModeId } from '@/sstv/modes';
 
-import { AppText } from './AppText';
+import { AppText, ChromeTextScope } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { ListGroup } from './ListGroup';
 import { ModeRow } from './ModeRow';
@@ -61,7 +61,7 @@ export function ModePickerSheet({
 
 function AutoSection({ isSelected, onPress }: { isSelected: boolean; onPress: () => void }) {
   return (
-    <>
+    <ChromeTextScope>
       <RadioRow
         aria-label={AUTO_MODE_LABEL}
         isSelected={isSelected}
@@ -83,7 +83,7 @@ function AutoSection({ isSelected, onPress }: { isSelected: boolean; onPress: ()
           Skips VIS, waits for line sync
         </AppText>
       </View>
-    </>
+    </ChromeTextScope>
   );
 }
 

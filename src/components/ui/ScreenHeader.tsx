@@ -18,9 +18,9 @@ export function useHeaderHeight(): number {
 }
 
 export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps) {
-  const height = useHeaderHeight();
+  const minHeight = useHeaderHeight();
   return (
-    <View style={[styles.header, { height }]}>
+    <View style={[styles.header, { minHeight }]}>
       {leading}
       <View style={styles.title}>
         {typeof title === 'string' ? (
@@ -38,5 +38,5 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -22,7 +22,7 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** A modal sheet has a scrim, which blocks the screen below it. Defaults to true. */
   isModal?: boolean;
-  /** The distance from the top of the window to the sheet. Without it, the sheet is as high as its content. */
+  /** The sheet is as high as its content, and reaches at least this distance from the top of the window. */
   top?: number;
   title?: string;
   hasCloseButton?: boolean;
@@ -44,7 +44,9 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const availableHeight = useSafeAreaFrame().height - (top ?? insets.top + spacing.sm) - HANDLE_HEIGHT;
+  const windowHeight = useSafeAreaFrame().height;
+  const minHeight = top === undefined ? 0 : windowHeight - top - HANDLE_HEIGHT;
+  const maxHeight = windowHeight - insets.top - spacing.sm - HANDLE_HEIGHT;
   const [isEntering, setIsEntering] = useState(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -96,8 +98,7 @@ export function SheetPanel({
         <BottomSheetView>
           <View
             style={[
-              top === undefined ? { maxHeight: availableHeight } : { height: availableHeight },
-              { paddingBottom: Math.max(insets.bottom, spacing.xs) + spacing.sm },
+              { minHeight, maxHeight, paddingBottom: Math.max(insets.bottom, spacing.xs) + spacing.sm },
               (isEntering || !isOpen) && styles.moving,
             ]}
           >

@@ -66,7 +66,7 @@ export function StatusRow({
 }
 
 const styles = StyleSheet.create({
-  status: { justifyContent: 'center' },
+  status: { justifyContent: 'center', paddingVertical: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   state: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shrinking: { flexShrink: 1 },

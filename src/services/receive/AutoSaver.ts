@@ -17,7 +17,7 @@ export class AutoSaver {
     private readonly listener: AutoSaveListener,
   ) {}
 
-  async saveIfDue(recorder: SessionRecorder): Promise<void> {
+  async savePictureIfDue(recorder: SessionRecorder): Promise<void> {
     const { settingsStore, sessionStore, photoLibrary } = this.dependencies;
     const { isFinished, isDeleted, session, photosRowCount } = recorder;
     if (!isFinished || isDeleted || !session || this.handledRecorders.has(recorder)) return;

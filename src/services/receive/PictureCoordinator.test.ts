@@ -1,5 +1,5 @@
 import { receiveAndLoseSignal, receiveAndStop, startTestReceiver } from '../../../test/receive/createTestReceiver';
-import { createFade, createHeader, createRows } from '../../../test/receive/receiveSignals';
+import { createHeader, createRows } from '../../../test/receive/receiveSignals';
 import { createSilence } from '../../../test/signals/audio';
 
 describe('result sheet', () => {

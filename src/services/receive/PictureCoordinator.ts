@@ -22,7 +22,7 @@ export class PictureCoordinator {
 
   private readonly sheet = new ResultSheetModel({
     onOpen: () => this.publishState(),
-    onKeep: (recorder) => this.autoSaveIfKept(recorder),
+    onKeep: (recorder) => this.autoSaveKeptPicture(recorder),
   });
   private readonly autoSaver: AutoSaver;
   /** Recorders whose last write failed, oldest first. */
@@ -61,7 +61,7 @@ export class PictureCoordinator {
 
   setAppActive(isAppActive: boolean): void {
     this.isAppActive = isAppActive;
-    if (this.sheet.recorder) this.autoSaveIfKept(this.sheet.recorder);
+    if (this.sheet.recorder) this.autoSaveKeptPicture(this.sheet.recorder);
   }
 
   markSavedToPhotos({ id, linesDecoded }: Session): void {
@@ -142,14 +142,14 @@ export class PictureCoordinator {
     this.unsavedRecorders = recorder.hasSaveFailed
       ? [...otherRecorders, recorder].slice(-MAX_UNSAVED_PICTURE_COUNT)
       : otherRecorders;
-    this.autoSaveIfKept(recorder);
+    this.autoSaveKeptPicture(recorder);
     this.publishState();
   }
 
   /** Add-only access cannot take a picture back, so auto-save waits for the sheet unless the user has left the app. */
-  private autoSaveIfKept(recorder: SessionRecorder): void {
+  private autoSaveKeptPicture(recorder: SessionRecorder): void {
     const isSelectionPending = this.isAppActive && this.sheet.recorder === recorder;
-    if (!isSelectionPending && !this.sheet.isMarkedForDiscard(recorder)) void this.autoSaver.saveIfDue(recorder);
+    if (!isSelectionPending && !this.sheet.isMarkedForDiscard(recorder)) void this.autoSaver.savePictureIfDue(recorder);
   }
 
   private publishState({ hasNewPixels = false } = {}): void {

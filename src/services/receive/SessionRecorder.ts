@@ -38,7 +38,7 @@ export class SessionRecorder {
   private readonly writer: ReceptionWriter;
   private readonly keepsAudio: boolean;
   /** Audio since the signal was lost. It is written only on a resume, so that a WAV does not end in room noise. */
-  private heldAudioBlocks: Int16Array[] = [];
+  private bufferedAudioBlocks: Int16Array[] = [];
   private checkpointEndS: number | null = null;
   private writeCount = 0;
 
@@ -79,7 +79,7 @@ export class SessionRecorder {
   appendAudio(block: Int16Array): void {
     if (!this.needsAudio) return;
     if (this.status === 'receiving') this.writer.appendAudio(block);
-    else this.heldAudioBlocks.push(block);
+    else this.bufferedAudioBlocks.push(block);
   }
 
   saveCheckpointIfDue(): void {
@@ -96,12 +96,12 @@ export class SessionRecorder {
 
   markSignalResumed(): void {
     this.changeStatus('receiving');
-    this.heldAudioBlocks.splice(0).forEach((block) => this.appendAudio(block));
+    this.bufferedAudioBlocks.splice(0).forEach((block) => this.appendAudio(block));
   }
 
   finishPicture(status: 'complete' | 'partial'): void {
     this.isFinished = true;
-    this.heldAudioBlocks = [];
+    this.bufferedAudioBlocks = [];
     this.changeStatus(status);
   }
 

@@ -1,11 +1,10 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { useStorage } from '@/context/StorageContext';
+import { createStorageToast } from '@/context/storageToast';
+import { useToast } from '@/context/ToastContext';
 import type { Settings } from '@/services/storage/settings';
 import type { SettingsStore } from '@/services/storage/SettingsStore';
-
-import { useStorage } from './StorageContext';
-import { createStorageToast } from './storageToast';
-import { useToast } from './ToastContext';
 
 export function useSettingsStore(): SettingsStore {
   return useStorage().settingsStore;

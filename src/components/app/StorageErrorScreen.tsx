@@ -9,13 +9,13 @@ export function StorageErrorScreen({ error, onRetry }: StorageErrorProps) {
     <Screen hasBottomInset>
       {error instanceof NewerFormatError ? (
         <CanvasMessage
-          icon="arrow-up-circle-outline"
+          icon="arrow-up"
           title={`Update ${APP_NAME}`}
           description="Your history was saved by a newer version of the app. Nothing has been changed. Install the latest version to open it."
         />
       ) : (
         <CanvasMessage
-          icon="alert-circle-outline"
+          icon="alert"
           title="Couldn’t open your history"
           description="Nothing has been changed or deleted. Check that the phone has free space, then try again."
           action={{ label: 'Try again', onPress: onRetry }}
