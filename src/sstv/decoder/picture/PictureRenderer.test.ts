@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { addNoise, concatenateAudio, createSilence } from '../../../../test/signals/audio';
 import { convertToBaseband } from '../../../../test/signals/baseband';
 import { createLineEstimate, createRenderer } from '../../../../test/signals/renderLines';
@@ -101,11 +103,15 @@ describe('after many lines are set at once', () => {
 });
 
 describe('when the tracker revises lines', () => {
-  function reviseLines(renderer, startLine, endLine, getOverrides = () => ({})) {
+  function setLines(renderer, startLine, endLine, getOverrides = () => ({})) {
     for (let lineIndex = startLine; lineIndex < endLine; lineIndex++) {
       const estimate = createLineEstimate('robot36', lineIndex);
       renderer.setLine(lineIndex, { ...estimate, ...getOverrides(estimate) });
     }
+  }
+
+  function reviseLines(renderer, startLine, endLine, getOverrides) {
+    setLines(renderer, startLine, endLine, getOverrides);
     renderUntilIdle(renderer);
   }
 
@@ -162,6 +168,30 @@ describe('when the tracker revises lines', () => {
     renderer.finish();
 
     expect(renderer.rowCount).toBe(0);
+  });
+
+  it('ends with the right picture whenever the revisions interrupt its work', () => {
+    const revision = fc.record({
+      lineIndex: fc.nat(31),
+      isWithdrawn: fc.boolean(),
+      hasSignal: fc.boolean(),
+      stepCount: fc.nat(6),
+    });
+    const property = fc.property(fc.array(revision, { minLength: 4 }), (revisions) => {
+      const renderer = createRenderer(AUDIO, OPTIONS);
+
+      for (const { lineIndex, isWithdrawn, hasSignal, stepCount } of revisions) {
+        renderer.setLine(lineIndex, createLineEstimate('robot36', lineIndex, { offsetHz: 200, hasSignal }));
+        if (isWithdrawn) renderer.truncate(lineIndex);
+        for (let step = 0; step < stepCount; step++) renderer.renderPending();
+        setLines(renderer, lineIndex, isWithdrawn ? 32 : lineIndex + 1);
+      }
+      renderUntilIdle(renderer);
+
+      expect(measureError(renderer, { endRow: 32 })).toBeLessThan(MAX_CLEAN_ERROR);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 8 });
   });
 
   it('rejects a line that leaves a hole', () => {

@@ -3,6 +3,7 @@
  * its refined version when the lines below it have arrived. docs/picture-quality.md describes the stages.
  */
 import type { SampleSource } from '../../dsp/ComplexRingBuffer';
+import { createRange } from '../../dsp/listMath';
 import type { Mode } from '../../modes';
 import type { LineEstimate } from '../lineEstimate';
 import { LineTable } from './LineTable';
@@ -103,11 +104,11 @@ export class PictureRenderer {
     const endRow = (lineIndex + 1) * mode.rowsPerLine;
     for (let rowIndex = endRow - mode.rowsPerLine; rowIndex < endRow; rowIndex++) canvas.startRow(rowIndex);
     if (!line.hasSignal) return;
+    const levels = new Float32Array(mode.width);
     for (const scan of listScans(mode, lineIndex, line)) {
-      const levels = canvas.editRow(scan.firstRow, scan.planeIndex);
       previewScan(this.baseband, scan, levels);
-      if (scan.rowCount > 1 && scan.firstRow + 1 < endRow)
-        canvas.editRow(scan.firstRow + 1, scan.planeIndex).set(levels);
+      const rowIndices = createRange(scan.firstRow, Math.min(scan.firstRow + scan.rowCount, endRow));
+      for (const rowIndex of rowIndices) canvas.drawLevels(rowIndex, scan.planeIndex, levels);
     }
   }
 }

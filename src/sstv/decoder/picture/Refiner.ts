@@ -17,7 +17,7 @@ const BLOCK_COST = 2 * BLOCK_SIZE;
 /** The mean work of redraws per step. It leaves a slow phone time for its screen while a whole picture is redrawn. */
 const REDRAW_STEP_BUDGET = 2000;
 /** Redraws beyond this are given up when the picture is stopped, because the user would wait seconds for them. */
-const FINAL_REDRAW_BUDGET = 40 * REDRAW_STEP_BUDGET;
+const FINAL_REDRAW_BUDGET = 20 * REDRAW_STEP_BUDGET;
 /** Conditioning starts this long before a line with signal, so that the stages have settled by then. */
 const LEAD_SAMPLE_COUNT = 3 * BLOCK_SIZE;
 /** The time that the equaliser needs to learn a room. */

@@ -19,7 +19,7 @@ export class Canvas {
   /** Rows drawn so far, from the top. */
   rowCount = 0;
   private readonly width: number;
-  private readonly planes: Float32Array[];
+  private readonly planes: Uint8ClampedArray[];
   private readonly rangeDetector: ColorRangeDetector | null;
   private readonly changedRows = new Set<number>();
   /** The rows above this one are still painted in a previous colour range. */
@@ -29,7 +29,7 @@ export class Canvas {
     const { width, height, colorSpace } = table.mode;
     this.width = width;
     this.pixels = new Uint8Array(new Uint32Array(width * height).fill(OPAQUE_BLACK).buffer);
-    this.planes = table.planes.map(() => new Float32Array(width * height).fill(NEUTRAL_CHROMA));
+    this.planes = table.planes.map(() => new Uint8ClampedArray(width * height).fill(NEUTRAL_CHROMA));
     this.rangeDetector = colorSpace === 'YCrCb' ? new ColorRangeDetector(width, height) : null;
   }
 
@@ -37,17 +37,17 @@ export class Canvas {
     return this.outdatedRowCount > 0;
   }
 
-  /** Returns one row of one plane for writing, and schedules that row for painting. */
-  editRow(rowIndex: number, planeIndex: number): Float32Array {
+  drawLevels(rowIndex: number, planeIndex: number, levels: ArrayLike<number>): void {
+    this.planes[planeIndex].set(levels, rowIndex * this.width);
     this.changedRows.add(rowIndex);
-    return this.getRow(rowIndex, planeIndex);
   }
 
   /** Starts a row as a copy of the one above, which supplies the chroma plane that a Robot 36 line lacks. */
   startRow(rowIndex: number): void {
     this.rowCount = Math.max(this.rowCount, rowIndex + 1);
-    this.planes.forEach((_, planeIndex) => {
-      this.editRow(rowIndex, planeIndex).set(this.getRow(Math.max(0, rowIndex - 1), planeIndex));
+    const start = Math.max(0, rowIndex - 1) * this.width;
+    this.planes.forEach((plane, planeIndex) => {
+      this.drawLevels(rowIndex, planeIndex, plane.subarray(start, start + this.width));
     });
   }
 
@@ -56,7 +56,7 @@ export class Canvas {
     const { rangeDetector } = this;
     const lumaScan = this.table.planes[0][rowIndex];
     if (!lumaScan) return;
-    planeRows.forEach((levels, planeIndex) => this.editRow(rowIndex, planeIndex).set(levels));
+    planeRows.forEach((levels, planeIndex) => this.drawLevels(rowIndex, planeIndex, levels));
     if (!rangeDetector) return;
     const previousRange = rangeDetector.range;
     rangeDetector.setRow(rowIndex, planeRows[0], lumaScan.errorPowers);
@@ -83,10 +83,6 @@ export class Canvas {
     this.fillChangedGaps();
     changedRows.clear();
     return true;
-  }
-
-  private getRow(rowIndex: number, planeIndex: number): Float32Array {
-    return this.planes[planeIndex].subarray(rowIndex * this.width, (rowIndex + 1) * this.width);
   }
 
   private paintRow(rowIndex: number, matrix: RgbMatrix): void {
