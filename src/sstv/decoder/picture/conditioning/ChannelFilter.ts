@@ -47,7 +47,7 @@ export class ChannelFilter {
 
   /** `envelopeVariance` is the relative variance that remained in the previous block after all conditioning. */
   processBlock(block: ComplexSignal, offsetHz: number, envelopeVariance: number): void {
-    // Both parameters start as plain means, so that they settle within the first rows.
+    // Both parameters start as running means, so that they settle within the first rows.
     this.blockCount++;
     const marginDb = Math.max(0, 10 * Math.log10(NOISY_VARIANCE / envelopeVariance));
     const targetHz = MIN_HALF_WIDTH_HZ + WIDENING_HZ_PER_DB * marginDb;
