@@ -10,8 +10,8 @@ type Phone = (typeof PHONES)[keyof typeof PHONES];
 const SCREENSHOT_DIRECTORY = 'e2e/output/screenshots';
 /** Covers a cold Metro cache. */
 const LAUNCH_TIMEOUT_MS = 240_000;
-/** Longer than any of the app's transitions. */
-const TRANSITION_TIMEOUT_MS = 700;
+/** Longer than any of the app's transitions, including a sheet's move after a resize. */
+const TRANSITION_TIMEOUT_MS = 1000;
 /** The app ignores a tap that follows sooner at the same position. */
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
