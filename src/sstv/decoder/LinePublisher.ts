@@ -9,6 +9,8 @@ import type { LineTracker } from './tracking/LineTracker';
 const MAX_RATE_CORRECTION = 500e-6;
 /** A line is redrawn at once when the model has moved it by this much, as a timing step does. */
 const GROSS_TIMING_ERROR = 1 * SAMPLES_PER_MS;
+/** A larger timing step garbles its line, which then looks better interpolated. */
+const MAX_INTACT_STEP = 4.5 * SAMPLES_PER_MS;
 /** Redrawing is costly, so smaller errors are corrected only when these fractions of the picture have arrived. */
 const REVIEW_FRACTIONS = [1 / 16, 1 / 4, 3 / 4];
 /** The least errors that show. Noise hides timing errors in proportion to the pulses' jitter. */
@@ -76,8 +78,15 @@ export class LinePublisher {
       startIndex: edgeIndex - geometry.edgeOffset * clockRatio,
       clockRatio,
       offsetHz: model.getOffsetHz(lineIndex),
-      hasSignal: presence.hasSignal[lineIndex] ?? true,
+      hasSignal: (presence.hasSignal[lineIndex] ?? true) && !this.containsStep(lineIndex),
     };
+  }
+
+  /** A step lies between two pulses, and is attributed to the line that has most of the scans between them. */
+  private containsStep(lineIndex: number): boolean {
+    const { model, geometry } = this.tracker;
+    const nextPulse = geometry.edgeOffset > geometry.period / 2 ? lineIndex : lineIndex + 1;
+    return Math.abs(model.timing.getIntercept(nextPulse) - model.timing.getIntercept(nextPulse - 1)) > MAX_INTACT_STEP;
   }
 
   private publishLine(lineIndex: number, estimate: LineEstimate): void {

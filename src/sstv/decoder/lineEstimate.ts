@@ -6,6 +6,6 @@ export interface LineEstimate {
   clockRatio: number;
   /** Received frequency minus nominal frequency. */
   offsetHz: number;
-  /** False when the sync pulses on both sides of the line are missing. A line with signal may still be partly noise. */
+  /** False in a fade, and for a line that a timing step has garbled. A line with signal may still be partly noise. */
   hasSignal: boolean;
 }

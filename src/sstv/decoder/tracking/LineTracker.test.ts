@@ -75,6 +75,12 @@ describe('timing steps', () => {
     expect(measureCardError(picture, { startRow: 24, endRow: 40 })).toBeLessThan(4);
   });
 
+  it('interpolates the line that the step garbles', () => {
+    const [picture] = decodePictures(spliceAudio(signal, stepStartS, 0.04));
+
+    expect(measureCardError(picture, { startRow: 20, endRow: 22 })).toBeLessThan(5);
+  });
+
   it.each([2, 21, 90])('realigns after %i ms of inserted audio', (stepMs) => {
     const [picture] = decodePictures(spliceAudio(signal, stepStartS, 0, createSilence(stepMs / 1000)));
 

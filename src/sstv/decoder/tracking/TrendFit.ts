@@ -12,8 +12,8 @@ const OUTLIER_DEVIATIONS = 2.4;
 /** A step is this many consecutive residuals beyond `STEP_DEVIATIONS` on one side. */
 const STEP_LINE_COUNT = 4;
 const STEP_DEVIATIONS = 3;
-/** Wander is the mean residual within this many lines. */
-const WANDER_RADIUS = 6;
+/** Wander is the mean residual within this many lines. Fewer would follow multipath, and make edges wavy. */
+const WANDER_RADIUS = 12;
 
 export interface TrendOptions {
   /** The uncertainty per line of the slope given to `reset`. It restrains the slope while there are few lines. */
