@@ -18,7 +18,7 @@ export type ModeId = (typeof MODE_IDS)[number];
 export type Channel = 'red' | 'green' | 'blue' | 'y' | 'cb' | 'cr';
 
 /** A fixed tone: the sync pulse, or a porch or separator between scans. */
-export interface ToneSegment {
+interface ToneSegment {
   kind: 'sync' | 'porch';
   frequencyHz: number;
   durationMs: number;
@@ -34,7 +34,7 @@ export interface ScanSegment {
   durationMs: number;
 }
 
-export type Segment = ToneSegment | ScanSegment;
+type Segment = ToneSegment | ScanSegment;
 
 interface LineFormat {
   colorSpace: 'YCrCb' | 'GBR';

@@ -3,7 +3,7 @@ import type { DecoderEvent, DecoderOptions, Picture, PictureOutcome } from '@/ss
 
 import { SAMPLE_RATE } from './audio';
 
-export type KeptPicture = Picture & { outcome: PictureOutcome };
+type KeptPicture = Picture & { outcome: PictureOutcome };
 
 /** Returns a decoder that has heard `samples` and is still listening. */
 export function startDecoding(samples: Float32Array, options: Partial<DecoderOptions> = {}) {

@@ -1,7 +1,7 @@
 /** Transmissions of the test card, standard and otherwise. */
 import { createRange } from '@/sstv/dsp/listMath';
 import { createHeaderTones, createLineTones, createPreambleTones, type ToneRun } from '@/sstv/encoder/toneSequence';
-import { getMode, type ModeId } from '@/sstv/modes';
+import { getMode, type ModeId, sumDurationsMs } from '@/sstv/modes';
 import { encodeVisBits, VIS_DATA_BIT_COUNT } from '@/sstv/tones';
 
 import { SAMPLE_RATE, synthesizeTones } from './audio';
@@ -45,9 +45,13 @@ export function encodeTestCard(options: TransmissionOptions): Float32Array {
   const lines = createRange(firstLine, firstLine + (options.lineCount ?? mode.lineCount - firstLine))
     .flatMap((lineIndex) => createLineTones(mode, pixels, lineIndex))
     .map((run) => options.editTone?.(run) ?? run);
-  const runs = [...header, ...lines].map(({ frequenciesHz, durationMs }, index, all) => ({
-    frequenciesHz: Float64Array.from(frequenciesHz).map((hz) => hz + offsetHz + (driftHz * index) / all.length),
-    durationMs,
-  }));
+  const nominalRuns = [...header, ...lines];
+  const driftHzPerMs = driftHz / sumDurationsMs(nominalRuns);
+  let elapsedMs = 0;
+  const runs = nominalRuns.map(({ frequenciesHz, durationMs }) => {
+    const shiftHz = offsetHz + driftHzPerMs * elapsedMs;
+    elapsedMs += durationMs;
+    return { frequenciesHz: Float64Array.from(frequenciesHz).map((hz) => hz + shiftHz), durationMs };
+  });
   return synthesizeTones(runs, sampleRate * (1 + clockPpm / 1e6));
 }

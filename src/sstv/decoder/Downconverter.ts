@@ -39,7 +39,7 @@ interface Kernel {
 }
 
 /** Receives `STEP_SAMPLE_COUNT` samples in buffers that the next step reuses. */
-export type StepListener = (real: Float32Array, imag: Float32Array) => void;
+type StepListener = (real: Float32Array, imag: Float32Array) => void;
 
 export class Downconverter {
   private readonly decimator: Decimator;

@@ -54,7 +54,7 @@ export class LinePublisher {
     ).length;
     const isReview = dueReviewCount > this.reviewCount;
     this.reviewCount = dueReviewCount;
-    const visibleTimingError = Math.max(VISIBLE_TIMING_ERROR, VISIBLE_ERROR_PER_JITTER * model.timing.deviation);
+    const visibleTimingError = Math.max(VISIBLE_TIMING_ERROR, VISIBLE_ERROR_PER_JITTER * model.timing.jitter);
     const timingTolerance = isReview ? visibleTimingError : GROSS_TIMING_ERROR;
     const tuningToleranceHz = isReview ? VISIBLE_TUNING_ERROR_HZ : Infinity;
     this.lines.slice(0, lineCount).forEach((published, lineIndex) => {

@@ -7,7 +7,7 @@ import { BASEBAND_RATE, SAMPLES_PER_MS } from './baseband';
 export const SPECTRUM_MIN_HZ = 1000;
 export const SPECTRUM_MAX_HZ = 2500;
 /** The level of digital silence. */
-export const SPECTRUM_FLOOR_DB = -140;
+const SPECTRUM_FLOOR_DB = -140;
 
 const FFT_SIZE = 512;
 const BIN_WIDTH_HZ = BASEBAND_RATE / FFT_SIZE;

@@ -1,6 +1,6 @@
 /** Design of Kaiser-windowed sinc low-pass filters. */
 
-export interface LowPassDesign {
+interface LowPassDesign {
   tapCount: number;
   /** The −6 dB frequency, in cycles per sample. */
   cutoff: number;

@@ -47,10 +47,10 @@ describe('slant', () => {
 });
 
 describe('tuning', () => {
-  it('follows a drift', () => {
-    const [picture] = decodePictures(encodeTestCard({ modeId: 'robot36', lineCount: 100, driftHz: 100 }));
+  it.each(['robot36', 'martin2', 'pd90'])('follows a drift in %s', (modeId) => {
+    const [picture] = decodePictures(addNoise(encodeTestCard({ modeId, lineCount: 80, driftHz: 100 }), 18));
 
-    expect(picture.offsetHz).toBeCloseTo(100, -1);
+    expect(Math.abs(picture.offsetHz - 100)).toBeLessThan(5);
   });
 
   it('follows a receiver that is retuned during the picture', () => {

@@ -32,7 +32,7 @@ export class PulseLog {
   measureNextLine(): void {
     const { meter, model, latestProfiles } = this;
     const lineIndex = this.pulses.length;
-    const predicted = { edgeIndex: model.getEdgeIndex(lineIndex), offsetHz: model.getOffsetHz(lineIndex) };
+    const predicted = { edgeIndex: model.getEdgeIndex(lineIndex), offsetHz: model.getPulseOffsetHz(lineIndex) };
     const profile = measureSyncProfile(meter, model.geometry, predicted.edgeIndex, predicted.offsetHz);
     if (latestProfiles.push(profile) > PROFILE_COUNT) latestProfiles.shift();
     this.pulses.push(measurePulse(meter, model.geometry, profile, predicted));

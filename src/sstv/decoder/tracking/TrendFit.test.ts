@@ -4,7 +4,6 @@ import { TrendFit } from './TrendFit';
 const OPTIONS = {
   slopeUncertainty: 1,
   slopeSignificance: 3,
-  minDrift: 0,
   minStep: 2,
   minWander: 0.1,
 };
@@ -41,7 +40,8 @@ it('places a step at its first line', () => {
 });
 
 it('follows slow wander', () => {
-  const fit = fitLines((line) => Math.sin((2 * Math.PI * line) / 100));
+  const fit = fitLines((line) => Math.sin((Math.PI * line) / 100));
 
-  expect(fit.getValue(25) - fit.getValue(75)).toBeGreaterThan(1.7);
+  expect(Math.abs(fit.getValue(17) - 0.5)).toBeLessThan(0.1);
+  expect(Math.abs(fit.getValue(50) - 1)).toBeLessThan(0.1);
 });

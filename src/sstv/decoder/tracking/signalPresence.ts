@@ -15,7 +15,7 @@ const SCORE_SMOOTHING = 0.2;
 const MIN_FAINT_SCORE = 2.1;
 const FAINT_RADIUS = 4;
 
-export interface SignalPresence {
+interface SignalPresence {
   /** One entry per line, up to the last line with signal. */
   hasSignal: boolean[];
   isLost: boolean;

@@ -29,7 +29,7 @@ export interface PredictedLine {
   edgeIndex: number;
 }
 
-export interface TimingStep {
+interface TimingStep {
   /** In baseband samples. Positive means that the pulses now come later. */
   shift: number;
   /** The count of latest lines that have moved. */

@@ -8,7 +8,7 @@ const MAX_INTERPOLATED_ROW_COUNT = 8;
 /** The level of a gap that has no row on either side. */
 const GRAY_LEVEL = 128;
 
-export interface Gap {
+interface Gap {
   firstRow: number;
   endRow: number;
 }
