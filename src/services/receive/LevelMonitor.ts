@@ -1,4 +1,5 @@
 /** Measures the input level. 0 dB is a full-scale sine. */
+import { clamp } from '@/sstv/dsp/listMath';
 
 export type LevelRating = 'off' | 'silent' | 'quiet' | 'good' | 'tooLoud';
 
@@ -40,7 +41,7 @@ export class LevelMonitor {
 function computeLevel(energy: number, sampleCount: number): number {
   if (!(energy > 0)) return 0;
   const levelDb = 10 * Math.log10((2 * energy) / sampleCount);
-  return Math.min(Math.max(1 + levelDb / METER_RANGE_DB, 0), 1);
+  return clamp(1 + levelDb / METER_RANGE_DB, 0, 1);
 }
 
 function sumSquares(samples: Float32Array): number {

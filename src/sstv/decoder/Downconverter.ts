@@ -67,6 +67,11 @@ export class Downconverter {
     this.queue = new SampleQueue(BLOCK_SAMPLE_COUNT + this.tapCount, this.tapCount / 2 - 1);
   }
 
+  /** The fractional baseband index at which the input so far ends. */
+  get inputEndIndex(): number {
+    return (this.inputCount * BASEBAND_RATE) / this.sampleRate;
+  }
+
   pushSamples(samples: Float32Array): void {
     this.inputCount += samples.length;
     for (let start = 0; start < samples.length; start += BLOCK_SAMPLE_COUNT) {
@@ -78,7 +83,7 @@ export class Downconverter {
   /** Ends the input: appends silence until the step that holds the last input sample has been delivered. */
   flush(): void {
     const { inputCount } = this;
-    const stepCount = Math.ceil((inputCount * BASEBAND_RATE) / (this.sampleRate * STEP_SAMPLE_COUNT));
+    const stepCount = Math.ceil(this.inputEndIndex / STEP_SAMPLE_COUNT);
     // Shorter than a step at every rate, so that no step of silence alone follows.
     const silence = new Float32Array(STEP_SAMPLE_COUNT);
     while (this.outputCount < stepCount * STEP_SAMPLE_COUNT) {

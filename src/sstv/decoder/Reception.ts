@@ -9,7 +9,7 @@ import { PictureRenderer } from './picture/PictureRenderer';
 import { convertRatioToSnrDb, ToneMeter } from './ToneMeter';
 import type { LineTracker } from './tracking/LineTracker';
 import { assessSignalPresence } from './tracking/signalPresence';
-import { getPulseInterior } from './tracking/syncTrain';
+import { getInteriorLength } from './tracking/syncTrain';
 import { type DecoderStatus, MAX_LOOKBACK_S, MIN_KEPT_ROW_COUNT, type Picture, type PictureOutcome } from './types';
 
 const PPM_PER_UNIT = 1e6;
@@ -113,7 +113,7 @@ export class Reception {
   }
 
   private convertToSnrDb(toneRatio: number): number {
-    return convertRatioToSnrDb(toneRatio, getPulseInterior(this.tracker.geometry, 0, 0).length);
+    return convertRatioToSnrDb(toneRatio, getInteriorLength(this.tracker.geometry));
   }
 
   private updateMeasurements(): void {

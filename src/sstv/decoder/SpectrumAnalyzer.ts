@@ -1,6 +1,7 @@
 /** Short-time spectra of the baseband, for the waterfall and for telling video from other signals. */
 import type { ComplexRingBuffer } from '../dsp/ComplexRingBuffer';
 import { Fft } from '../dsp/Fft';
+import { createHannWindow } from '../dsp/windows';
 import { CENTER_HZ } from '../tones';
 import { BASEBAND_RATE, SAMPLES_PER_MS } from './baseband';
 
@@ -16,10 +17,7 @@ export const SPECTRUM_WINDOW_LENGTH = 85 * SAMPLES_PER_MS;
 
 const MIN_POWER = 10 ** (SPECTRUM_FLOOR_DB / 10);
 /** A Hann window with a sum of 1, so that a full-scale sine reads 0 dB. */
-const WINDOW = Float32Array.from(
-  { length: SPECTRUM_WINDOW_LENGTH },
-  (_, index) => (1 - Math.cos((2 * Math.PI * (index + 0.5)) / SPECTRUM_WINDOW_LENGTH)) / SPECTRUM_WINDOW_LENGTH,
-);
+const WINDOW = createHannWindow(SPECTRUM_WINDOW_LENGTH).map((weight) => (2 * weight) / SPECTRUM_WINDOW_LENGTH);
 
 /** Returns the signed FFT bin of an audio frequency. */
 function getBin(frequencyHz: number): number {

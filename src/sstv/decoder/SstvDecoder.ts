@@ -21,23 +21,19 @@ export class SstvDecoder {
     onAbort: (headerIndex) => this.endReception(headerIndex),
   });
   private readonly downconverter: Downconverter;
-  private readonly sampleRate: number;
   private isSlantCorrectionEnabled: boolean;
   private reception: Reception | null = null;
   private readonly events: DecoderEvent[] = [];
-  private inputCount = 0;
 
   /** Throws a RangeError when `sampleRate` is not supported. */
   constructor({ sampleRate, fixedModeId = null, isSlantCorrectionEnabled = true }: DecoderOptions) {
     this.downconverter = new Downconverter(sampleRate, (real, imag) => this.processStep(real, imag));
-    this.sampleRate = sampleRate;
     this.isSlantCorrectionEnabled = isSlantCorrectionEnabled;
     this.finder.setFixedMode(fixedModeId);
   }
 
   /** Decodes mono samples of any count, with full scale at ±1. */
   pushSamples(samples: Float32Array): DecoderEvent[] {
-    this.inputCount += samples.length;
     this.downconverter.pushSamples(samples);
     return this.takeEvents();
   }
@@ -45,7 +41,7 @@ export class SstvDecoder {
   /** Ends the input, and with it the open picture. The decoder takes no samples afterwards. */
   flush(): DecoderEvent[] {
     this.downconverter.flush();
-    const endIndex = (this.inputCount * BASEBAND_RATE) / this.sampleRate + END_TOLERANCE;
+    const endIndex = this.downconverter.inputEndIndex + END_TOLERANCE;
     this.endReception(endIndex);
     const deferred = this.finder.takeDeferredCandidate();
     if (deferred) {

@@ -4,6 +4,7 @@
  * `1 / countNoiseSamples(length)` on average for noise, whatever the audio level.
  */
 import type { SampleSource } from '../dsp/ComplexRingBuffer';
+import { clamp } from '../dsp/listMath';
 import { CENTER_HZ } from '../tones';
 import { BASEBAND_RATE } from './baseband';
 import { type BasebandHistory, NARROW_BANDWIDTH_HZ } from './BasebandHistory';
@@ -43,7 +44,7 @@ export function countNoiseSamples(length: number): number {
 export function convertRatioToSnrDb(toneRatio: number, length: number): number {
   const signalRatio = Math.max(0, toneRatio - 1 / countNoiseSamples(length));
   const noiseRatio = (Math.max(0, 1 - toneRatio) * SNR_BANDWIDTH_HZ) / NARROW_BANDWIDTH_HZ;
-  return Math.min(MAX_SNR_DB, Math.max(MIN_SNR_DB, 10 * Math.log10(signalRatio / noiseRatio)));
+  return clamp(10 * Math.log10(signalRatio / noiseRatio), MIN_SNR_DB, MAX_SNR_DB);
 }
 
 /** Returns the baseband phase advance per sample of the audio frequency `frequencyHz`. */

@@ -5,11 +5,11 @@ import { SLIDING_HOP, type ToneMeter } from '../ToneMeter';
 import { measureParityMismatch } from '../tracking/lineParity';
 import {
   computeEvidence,
+  findPeakShift,
   getScore,
   isToneContinued,
   measureSyncProfile,
   PULSE_SCORE,
-  type SyncProfile,
   TRAIN_EVIDENCE,
 } from '../tracking/syncProfile';
 import { getEdgeIndex, rebaseTrain, type SyncTrain } from '../tracking/syncTrain';
@@ -40,7 +40,7 @@ export function traceFirstLine(meter: ToneMeter, train: SyncTrain, minIndex: num
     const score = isHeaderBit ? 0 : getScore(profile, edgeIndex);
     if (line >= 0) scores.push(score);
     const lineEvidence = computeEvidence(score, Math.max(PULSE_SCORE, MISSING_FRACTION * computeMedian(scores)));
-    if (lineEvidence > 0) edgeIndex += TRACKING_GAIN * findPeakShift(profile, edgeIndex);
+    if (lineEvidence > 0) edgeIndex += TRACKING_GAIN * findPeakShift(profile, edgeIndex, SLIDING_HOP);
     evidence = Math.max(-TRAIN_EVIDENCE, evidence + lineEvidence);
     if (evidence > 0 && line < lastLine) {
       first = { line, edgeIndex };
@@ -52,10 +52,4 @@ export function traceFirstLine(meter: ToneMeter, train: SyncTrain, minIndex: num
   const isVerifiedStartOdd = computeSum(verifiedLines.map((line) => measureParityMismatch(meter, train, line))) > 0;
   const skippedLineCount = Math.abs(first.line + Number(isVerifiedStartOdd)) % geometry.mode.lineLayouts.length;
   return rebaseTrain({ ...train, edgeIndex: first.edgeIndex, period }, skippedLineCount);
-}
-
-function findPeakShift(profile: SyncProfile, edgeIndex: number): number {
-  return [0, -SLIDING_HOP, SLIDING_HOP].reduce((best, shift) =>
-    getScore(profile, edgeIndex + shift) > getScore(profile, edgeIndex + best) ? shift : best,
-  );
 }

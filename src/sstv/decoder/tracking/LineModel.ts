@@ -6,7 +6,7 @@ import { countNoiseSamples } from '../ToneMeter';
 import { MIN_PEAK_RATIO, type Pulse } from './measurePulse';
 import { findNearestBeat } from './syncEdge';
 import { PULSE_SCORE } from './syncProfile';
-import { getPulseInterior, type SyncGeometry, type SyncTrain } from './syncTrain';
+import { getInteriorLength, type SyncGeometry, type SyncTrain } from './syncTrain';
 import { TrendFit, type TrendOptions } from './TrendFit';
 
 /** In baseband samples. */
@@ -125,7 +125,7 @@ export class LineModel {
 
   /** Noise and echo both lower the tone ratio. The part that does not show as jitter is taken to be echo. */
   private estimateEchoBiasHz(toneRatio: number): number {
-    const { length } = getPulseInterior(this.geometry, 0, 0);
+    const length = getInteriorLength(this.geometry);
     const resolutionHz = BASEBAND_RATE / length;
     const noisePower = countNoiseSamples(length) * (this.tuning.jitter / (NOISE_JITTER_CYCLES * resolutionHz)) ** 2;
     const echoPower = Math.max(0, 1 / toneRatio - 1 - noisePower);

@@ -2,7 +2,7 @@
 import type { ToneMeter } from '../ToneMeter';
 import type { LineModel } from './LineModel';
 import { measureParityMismatch } from './lineParity';
-import { measurePulse, type Pulse, refinePulse } from './measurePulse';
+import { measureEdgeAndOffset, measurePulse, type Pulse } from './measurePulse';
 import { measureSyncProfile, type SyncProfile } from './syncProfile';
 import type { PredictedLine } from './timingStep';
 
@@ -51,8 +51,10 @@ export class PulseLog {
     const { pulses, model } = this;
     for (; this.refinedCount < pulses.length; this.refinedCount++) {
       const lineIndex = this.refinedCount;
-      if (pulses[lineIndex].peakEdgeIndex + model.geometry.pulseLength > endIndex) return;
-      pulses[lineIndex] = refinePulse(cleanMeter, model.geometry, pulses[lineIndex], model.getOffsetHz(lineIndex));
+      const { peakEdgeIndex } = pulses[lineIndex];
+      if (peakEdgeIndex + model.geometry.pulseLength > endIndex) return;
+      const refined = measureEdgeAndOffset(cleanMeter, model.geometry, peakEdgeIndex, model.getOffsetHz(lineIndex));
+      pulses[lineIndex] = { ...pulses[lineIndex], ...refined };
     }
   }
 }

@@ -1,8 +1,8 @@
 /** Measures one line's sync pulse near its predicted position. */
 import { SAMPLES_PER_MS } from '../baseband';
-import { SLIDING_HOP, type ToneMeter } from '../ToneMeter';
+import type { ToneMeter } from '../ToneMeter';
 import { measureSyncEdge } from './syncEdge';
-import { getRatio, getScore, isToneContinued, type SyncProfile } from './syncProfile';
+import { findPeakShift, getRatio, getScore, isToneContinued, type SyncProfile } from './syncProfile';
 import { getPulseInterior, type SyncGeometry } from './syncTrain';
 
 /** Larger errors are timing steps, which need several lines of evidence. */
@@ -24,21 +24,22 @@ export interface Pulse {
 }
 
 function findPeakEdge(profile: SyncProfile, predictedEdgeIndex: number): number {
-  let peakEdgeIndex = predictedEdgeIndex;
-  for (let shift = -SEARCH_RADIUS; shift <= SEARCH_RADIUS; shift += SLIDING_HOP) {
-    if (getRatio(profile, predictedEdgeIndex + shift) > getRatio(profile, peakEdgeIndex)) {
-      peakEdgeIndex = predictedEdgeIndex + shift;
-    }
-  }
+  const peakEdgeIndex = predictedEdgeIndex + findPeakShift(profile, predictedEdgeIndex, SEARCH_RADIUS);
   const minRatio = Math.max(MIN_PEAK_RATIO, MIN_PEAK_GAIN * getRatio(profile, predictedEdgeIndex));
   return getRatio(profile, peakEdgeIndex) >= minRatio ? peakEdgeIndex : predictedEdgeIndex;
 }
 
-/** Measures the edge and the frequency of `pulse` again, with a meter on a cleaner copy of the signal. */
-export function refinePulse(meter: ToneMeter, geometry: SyncGeometry, pulse: Pulse, offsetHz: number): Pulse {
-  const edgeIndex = measureSyncEdge(meter, geometry, pulse.peakEdgeIndex, offsetHz);
-  const interior = getPulseInterior(geometry, pulse.peakEdgeIndex, offsetHz);
-  return { ...pulse, edgeIndex, offsetHz: offsetHz + meter.measureFrequencyErrorHz([interior]) };
+export function measureEdgeAndOffset(
+  meter: ToneMeter,
+  geometry: SyncGeometry,
+  peakEdgeIndex: number,
+  approximateOffsetHz: number,
+): Pick<Pulse, 'edgeIndex' | 'offsetHz'> {
+  const interior = getPulseInterior(geometry, peakEdgeIndex, approximateOffsetHz);
+  return {
+    edgeIndex: measureSyncEdge(meter, geometry, peakEdgeIndex, approximateOffsetHz),
+    offsetHz: approximateOffsetHz + meter.measureFrequencyErrorHz([interior]),
+  };
 }
 
 export function measurePulse(
@@ -48,13 +49,11 @@ export function measurePulse(
   predicted: { edgeIndex: number; offsetHz: number },
 ): Pulse {
   const peakEdgeIndex = findPeakEdge(profile, predicted.edgeIndex);
-  const interior = getPulseInterior(geometry, peakEdgeIndex, predicted.offsetHz);
-  const toneRatio = meter.measureRatio(interior);
+  const toneRatio = meter.measureRatio(getPulseInterior(geometry, peakEdgeIndex, predicted.offsetHz));
   const isLongTone = toneRatio >= MIN_PEAK_RATIO && isToneContinued(profile, peakEdgeIndex, geometry.pulseLength);
   return {
     peakEdgeIndex,
-    edgeIndex: measureSyncEdge(meter, geometry, peakEdgeIndex, predicted.offsetHz),
-    offsetHz: predicted.offsetHz + meter.measureFrequencyErrorHz([interior]),
+    ...measureEdgeAndOffset(meter, geometry, peakEdgeIndex, predicted.offsetHz),
     score: isLongTone ? 0 : getScore(profile, predicted.edgeIndex),
     toneRatio,
   };

@@ -53,6 +53,15 @@ export function getScore(profile: SyncProfile, edgeIndex: number): number {
   return getRatio(profile, edgeIndex) * profile.scorePerRatio;
 }
 
+/** Returns the shift from `edgeIndex`, of at most `radius` samples, at which the tone ratio is highest. */
+export function findPeakShift(profile: SyncProfile, edgeIndex: number, radius: number): number {
+  let peakShift = 0;
+  for (let shift = -radius; shift <= radius; shift += SLIDING_HOP) {
+    if (getRatio(profile, edgeIndex + shift) > getRatio(profile, edgeIndex + peakShift)) peakShift = shift;
+  }
+  return peakShift;
+}
+
 /** Returns whether the tone that ends at `edgeIndex` is also present `distance` samples away, unlike a sync pulse. */
 export function isToneContinued(profile: SyncProfile, edgeIndex: number, distance: number): boolean {
   return getScore(profile, edgeIndex + distance) > Math.max(CONTINUED_TONE_SCORE, getScore(profile, edgeIndex) / 2);

@@ -62,11 +62,15 @@ export function computeEdgeError(train: SyncTrain, edgeIndex: number): number {
 /** A radio's filters smear each edge of the pulse over about this many samples. */
 const EDGE_GUARD_LENGTH = 0.6 * SAMPLES_PER_MS;
 
+export function getInteriorLength({ pulseLength }: SyncGeometry): number {
+  return pulseLength - 2 * EDGE_GUARD_LENGTH;
+}
+
 /** Returns the part of a pulse that holds the sync tone alone. */
 export function getPulseInterior(geometry: SyncGeometry, edgeIndex: number, offsetHz: number): ToneSpan {
   return {
     startIndex: edgeIndex - geometry.pulseLength + EDGE_GUARD_LENGTH,
-    length: geometry.pulseLength - 2 * EDGE_GUARD_LENGTH,
+    length: getInteriorLength(geometry),
     frequencyHz: SYNC_HZ + offsetHz,
   };
 }
